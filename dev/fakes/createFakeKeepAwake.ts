@@ -1,0 +1,13 @@
+import type { KeepAwakeService } from '../../src/platform/services';
+
+export function createFakeKeepAwake(): KeepAwakeService & { getLockCount(): number } {
+  const locks = new Set<symbol>();
+  return {
+    acquireLock() {
+      const lock = Symbol();
+      locks.add(lock);
+      return () => void locks.delete(lock);
+    },
+    getLockCount: () => locks.size,
+  };
+}
