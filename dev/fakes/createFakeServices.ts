@@ -13,6 +13,7 @@ import { createFakeSharing } from './createFakeSharing';
 import { createFakeSqlite } from './createFakeSqlite';
 import { createFakeSystem } from './createFakeSystem';
 
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- FakeServices is inferred from it.
 async function createDefaultFakes() {
   const files = createFakeFiles();
   return {
