@@ -1,0 +1,3 @@
+import type { ScreenState } from '../support/screenStates';
+
+export const screenStates: ScreenState[] = [{ name: 'first use', async open() {} }];
