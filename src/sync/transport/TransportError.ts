@@ -34,3 +34,8 @@ export function toTransportError(error: unknown): TransportError {
     ? error
     : new TransportError('failed', `Transport operation failed: ${String(error)}`, error);
 }
+
+/** A rejection handler that converts its argument with `toTransportError`. */
+export function throwTransportError(error: unknown): never {
+  throw toTransportError(error);
+}

@@ -65,7 +65,7 @@ export interface Listener {
 export interface Transport {
   listen(options: ListenOptions): Promise<Listener>;
   /**
-   * Times out after 5 s, not counting a permission prompt. Aborting `signal` before the promise
+   * Times out after 5 s, not counting a Bluetooth prompt. Aborting `signal` before the promise
    * settles rejects it with the reason `cancelled`; aborting it later has no effect.
    */
   connect(address: HostAddress, signal?: AbortSignal): Promise<Connection>;
