@@ -7,7 +7,7 @@ const SHAKE_DURATION_MS = 600;
 const SHAKE_PERIOD_MS = 200;
 const SHAKE_AMPLITUDE_G = 3;
 
-/** Emits a sideways shake, then a sample at rest, on the S key or on `SHAKE_EVENT`. */
+/** Emits a sideways shake on the S key or on `SHAKE_EVENT`. */
 export function createPreviewAccelerometer(): AccelerometerService {
   const accelerometer = createFakeAccelerometer();
 

@@ -6,11 +6,11 @@ import type { SqliteService } from '../../src/platform/sqlite';
 import type { FakeFiles } from '../fakes/createFakeFiles';
 import { createFakeIds } from '../fakes/createFakeIds';
 import { createFakeSqlite, type FakeSqlite } from '../fakes/createFakeSqlite';
-import { createSample } from '../samples/createSample';
+import { createSample, type SampleName } from '../samples/createSample';
 import { seedDatabase } from '../samples/seedDatabase';
 import { acquireDatabaseLock } from './acquireDatabaseLock';
 import { createDatabaseStorage } from './createDatabaseStorage';
-import type { PreviewOptions, SampleName } from './parsePreviewOptions';
+import type { PreviewOptions } from './parsePreviewOptions';
 import { persistDatabase } from './persistDatabase';
 import { showStatus } from './showStatus';
 

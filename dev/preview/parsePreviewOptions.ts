@@ -1,6 +1,4 @@
-import { SAMPLE_NAMES } from '../samples/createSample';
-
-export type SampleName = (typeof SAMPLE_NAMES)[number];
+import { SAMPLE_NAMES, type SampleName } from '../samples/createSample';
 
 export interface PreviewOptions {
   device: string;

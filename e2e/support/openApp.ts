@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { SampleName } from '../../dev/preview/parsePreviewOptions';
+import type { SampleName } from '../../dev/samples/createSample';
 import { PHONE, setSafeAreaInsets } from './displays';
 
 /** A development server bundles on the first request, and the large sample loads slowly. */
