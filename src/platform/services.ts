@@ -90,6 +90,8 @@ export interface SystemService {
   setColorScheme(scheme: 'light' | 'dark' | null): void;
   openAppSettings(): Promise<void>;
   subscribeToForeground(listener: () => void): Unsubscribe;
+  /** While subscribed, the newest `listener` consumes Android's back press. */
+  subscribeToBackPress(listener: () => void): Unsubscribe;
 }
 
 /** Everything that the app needs from the platform. An entry point creates and injects it. */
