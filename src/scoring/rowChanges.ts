@@ -66,11 +66,19 @@ export function areRowsEqual<Table extends ScoreTable>(
   );
 }
 
+function getSeat(row: ScoreRowByTable[ScoreTable]): number | null {
+  return 'seat' in row ? row.seat : null;
+}
+
 function findRowIndex<Table extends ScoreTable>(rows: ScoreRows, change: RowChange<Table>): number {
   const row = change.after ?? change.before;
   if (row === null) return -1;
   const key = getRowKey(change.table, row);
-  return rows[change.table].findLastIndex((stored) => getRowKey(change.table, stored) === key);
+  const seat = getSeat(row);
+  // Comparing seats first avoids building a key for most rows.
+  return rows[change.table].findLastIndex(
+    (stored) => getSeat(stored) === seat && getRowKey(change.table, stored) === key,
+  );
 }
 
 /** Returns the row of `rows` that has the key of `change`. */

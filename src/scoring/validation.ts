@@ -92,7 +92,14 @@ export function checkRowChanges(state: GameState, changes: RowChange[]): Result<
  */
 export function validateEntryOrder(state: GameState, changes: RowChange[]): Failure | null {
   const definition = getGameDefinition(state.game.type);
-  return findFailure(changes, (change) => definition.validateEntryOrder?.(state, change) ?? null);
+  if (!definition.validateEntryOrder) return null;
+  let currentState = state;
+  for (const change of changes) {
+    const failure = definition.validateEntryOrder(currentState, change);
+    if (failure !== null) return failure;
+    currentState = applyRowChanges(currentState, [change]);
+  }
+  return null;
 }
 
 function validateTable(state: GameState, table: ScoreTable): Failure | null {

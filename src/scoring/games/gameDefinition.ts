@@ -28,6 +28,6 @@ export interface GameDefinition {
   validateSetup?(setup: GameSetup): Failure | null;
   /** Validates the rules that hold in every stored state, whatever the order of entry. */
   validateRows(state: GameState): Failure | null;
-  /** Validates one change of new user input against the state before its mutation. */
+  /** Validates one change of new user input against the state just before it. */
   validateEntryOrder?(state: GameState, change: RowChange): Failure | null;
 }

@@ -6,8 +6,6 @@ import { rankTotals } from '../standings';
 import type { GameResult, GameSetup, GameState, RoundEntry, RoundEntryMeta } from '../types';
 import type { ScorecardCell, ScorecardRow } from './gameDefinition';
 
-const META_FLAGS = ['phaseDone', 'unoWinner', 'farkled', 'startingScore'] as const;
-
 /** Returns the sum of the stored points of each seat. */
 export function sumRoundPoints(state: GameState): number[] {
   const totals = state.players.map(() => 0);
@@ -30,12 +28,17 @@ export function validateTarget({ target }: GameSetup): Failure | null {
   return { code: 'invalidTarget', message: 'The target is a whole number from 1 to 999,999.' };
 }
 
+function hasOtherFlag(meta: RoundEntryMeta, allowedFlag: keyof RoundEntryMeta): boolean {
+  let flag: keyof RoundEntryMeta;
+  for (flag in meta) if (flag !== allowedFlag && meta[flag]) return true;
+  return false;
+}
+
 /** Validates the bounds of every entry, and that `allowedFlag` is the only flag set in `meta`. */
 export function validateRoundEntries(
   entries: RoundEntry[],
   allowedFlag: keyof RoundEntryMeta,
 ): Failure | null {
-  const otherFlags = META_FLAGS.filter((flag) => flag !== allowedFlag);
   return findFailure(entries, ({ round, points, meta }) => {
     if (!isIntegerInRange(round, 1, MAX_ROUND)) {
       return { code: 'invalidRound', message: `Rounds run from 1 to ${MAX_ROUND}.` };
@@ -44,7 +47,7 @@ export function validateRoundEntries(
       const message = 'A score is a whole number from −999,999 to 999,999.';
       return { code: 'invalidPoints', message };
     }
-    if (otherFlags.some((flag) => meta[flag])) {
+    if (hasOtherFlag(meta, allowedFlag)) {
       return { code: 'invalidMeta', message: 'That score belongs to another kind of game.' };
     }
     return null;

@@ -14,7 +14,8 @@ export function createUnoRoundChanges(
   const entry = { seat, round, points, meta: { unoWinner: true } };
   const upsert = createRowUpsert(state, 'roundEntries', entry);
   const stored = findUnoRoundEntry(state, round);
+  // The insert comes first, so that `validateEntryOrder` sees it as an edit of a saved round.
   return stored === null || stored.seat === seat
     ? [upsert]
-    : [createRowDeletion('roundEntries', stored), upsert];
+    : [upsert, createRowDeletion('roundEntries', stored)];
 }
