@@ -1,0 +1,26 @@
+import type { Failure } from '../../src/scoring/result';
+import { scoreGame } from '../../src/scoring/scoreGame';
+import type { GameState, RowChange } from '../../src/scoring/types';
+import { checkRowChanges, validateEntryOrder } from '../../src/scoring/validation';
+
+/** Returns the failure that `changes` cause as new user input, or null. */
+export function getEntryFailure(state: GameState, changes: RowChange[]): Failure | null {
+  const result = checkRowChanges(state, changes);
+  return result.ok ? validateEntryOrder(state, changes) : result.failure;
+}
+
+/** Applies `changes` as new user input, and throws if they are refused. */
+export function enterChanges(state: GameState, changes: RowChange[]): GameState {
+  const result = checkRowChanges(state, changes);
+  if (result.ok && validateEntryOrder(state, changes) === null) return result.value;
+  const code = getEntryFailure(state, changes)?.code;
+  throw new Error(`changes were refused with code ${code}: ${JSON.stringify(changes)}`);
+}
+
+export function getTotals(state: GameState): number[] {
+  return scoreGame(state).standings.map(({ total }) => total);
+}
+
+export function getRanks(state: GameState): (number | null)[] {
+  return scoreGame(state).standings.map(({ rank }) => rank);
+}
