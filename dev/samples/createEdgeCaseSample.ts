@@ -1,5 +1,11 @@
 import { createRange } from '../../src/scoring/numbers';
-import { GAME_TYPES, type GameSetup, type GameType } from '../../src/scoring/types';
+import {
+  GAME_TYPES,
+  type GameSetup,
+  type GameState,
+  type GameType,
+  type RoundEntry,
+} from '../../src/scoring/types';
 import { createGameState, createPlayers, createRoundEntries } from './createGameState';
 import { endGame, generateGame } from './generateGame';
 import { createRandom } from './random';
@@ -31,7 +37,7 @@ const LONG_GAME_SETUPS: Partial<Record<GameType, Partial<GameSetup>>> = {
 };
 
 /** Even seats reach positive six-digit totals, and odd seats negative ones. */
-function createLongCustomEntries(seed: number) {
+function createLongCustomEntries(seed: number): RoundEntry[] {
   const random = createRandom(seed);
   return createRoundEntries(
     createRange(1, LONG_GAME_ROUND_COUNT).map(() =>
@@ -48,7 +54,7 @@ export function createEdgeCaseSample(now: number): Sample {
     .slice(PLAYER_NAMES.length)
     .map((player) => ({ ...player, deletedAt: now - DAY_MS }));
 
-  function createLongGame(type: GameType, index: number, status: 'active' | 'finished') {
+  function createLongGame(type: GameType, index: number, status: 'active' | 'finished'): GameState {
     const startedAt = now - HOUR_MS - index * DAY_MS - (status === 'active' ? 0 : HOUR_MS);
     const options = {
       ...LONG_GAME_SETUPS[type],

@@ -123,7 +123,7 @@ function createQwixxChanges(state: GameState, random: Random): RowChange[] {
 }
 
 function createGolfChanges(state: GameState, random: Random): RowChange[] {
-  const findUnplayedSeat = (hole: number) =>
+  const findUnplayedSeat = (hole: number): number =>
     state.players.findIndex(({ seat }) => getGolfScore(state, seat, hole).strokes === null);
   const hole = getHoleNumbers(state.game).find((number) => findUnplayedSeat(number) !== -1);
   if (hole === undefined) return [];

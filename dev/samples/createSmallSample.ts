@@ -1,6 +1,6 @@
 import { createRange } from '../../src/scoring/numbers';
 import { GAME_TYPES, type GameType } from '../../src/scoring/types';
-import { createPlayers, SAMPLE_PLAYER_NAMES } from './createGameState';
+import { createPlayers, type GameStateOptions, SAMPLE_PLAYER_NAMES } from './createGameState';
 import { generateGame } from './generateGame';
 import { createRandom } from './random';
 import { DAY_MS, HEARTS_SETUP, HOUR_MS, pickSetup, type Sample } from './sample';
@@ -15,7 +15,7 @@ const OLDER_GAME_TYPES: GameType[] = [
 export function createSmallSample(now: number): Sample {
   const random = createRandom(1);
   const players = createPlayers(SAMPLE_PLAYER_NAMES.slice(0, 6), now - 200 * DAY_MS);
-  const getNamedGameOptions = (type: GameType) => ({
+  const getNamedGameOptions = (type: GameType): GameStateOptions => ({
     type,
     players: players.slice(0, type === 'golf' || type === 'yahtzee' ? 3 : 4),
     ...(type === 'custom' && HEARTS_SETUP),

@@ -15,7 +15,8 @@ export function createRandom(seed: number): Random {
   const generator = xoroshiro128plus(seed);
   // Without a jump, the first outputs of consecutive seeds are correlated.
   generator.jump();
-  const getInteger = (minimum: number, maximum: number) => uniformInt(generator, minimum, maximum);
+  const getInteger = (minimum: number, maximum: number): number =>
+    uniformInt(generator, minimum, maximum);
   return {
     getInteger,
     getBoolean: (percent) => getInteger(1, 100) <= percent,

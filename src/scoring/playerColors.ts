@@ -13,7 +13,7 @@ export const PLAYER_COLORS: { value: string; name: string }[] = [
 
 /** Returns the first palette color among those that occur least often in `usedColors`. */
 export function getUnusedColor(usedColors: readonly string[]): string {
-  const countUses = (color: string) => usedColors.filter((used) => used === color).length;
+  const countUses = (color: string): number => usedColors.filter((used) => used === color).length;
   return PLAYER_COLORS.map(({ value }) => value).reduce((leastUsed, color) =>
     countUses(color) < countUses(leastUsed) ? color : leastUsed,
   );

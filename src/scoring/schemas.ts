@@ -2,6 +2,7 @@ import {
   type AnyObject,
   boolean,
   mixed,
+  type MixedSchema,
   number,
   object,
   type ObjectSchema,
@@ -32,13 +33,19 @@ const MAX_TEXT_LENGTH = 200;
 /** The last millisecond of the year 9999. */
 const MAX_TIMESTAMP = 253_402_300_799_999;
 
+type StrictObjectSchema<Shape extends ObjectShape> = ReturnType<
+  ReturnType<typeof object<AnyObject, Shape>>['required']
+>;
+
 /** Creates a schema for a required object, which coerces nothing and rejects unknown keys. */
-export function createStrictObject<Shape extends ObjectShape>(shape: Shape) {
+export function createStrictObject<Shape extends ObjectShape>(
+  shape: Shape,
+): StrictObjectSchema<Shape> {
   return object(shape).noUnknown().strict().required();
 }
 
 /** Membership is the schema's type check, so `isType` covers it. */
-function createEnum<Value extends string>(values: readonly Value[]) {
+function createEnum<Value extends string>(values: readonly Value[]): MixedSchema<Value> {
   return mixed((input): input is Value => values.includes(input)).required();
 }
 

@@ -26,7 +26,7 @@ type RankedSeat = Pick<Standing, 'seat' | 'rank'>;
 
 /** Returns a copy ordered by rank, then by seat, with unranked players last. */
 export function sortByRank<Item extends RankedSeat>(standings: readonly Item[]): Item[] {
-  const getSortKey = (item: Item) => item.rank ?? Number.MAX_SAFE_INTEGER;
+  const getSortKey = (item: Item): number => item.rank ?? Number.MAX_SAFE_INTEGER;
   return [...standings].sort(
     (first, second) => getSortKey(first) - getSortKey(second) || first.seat - second.seat,
   );

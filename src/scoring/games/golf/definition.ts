@@ -41,7 +41,11 @@ function buildScorecard(state: GameState): ScorecardRow[] {
     kind: 'entry',
     cells: state.players.map(({ seat }) => ({ value: getGolfScore(state, seat, hole).strokes })),
   });
-  const createSumRow = (label: string, kind: ScorecardRow['kind'], holes: number[]) => ({
+  const createSumRow = (
+    label: string,
+    kind: ScorecardRow['kind'],
+    holes: number[],
+  ): ScorecardRow => ({
     label,
     kind,
     cells: state.players.map(({ seat }) =>

@@ -34,7 +34,7 @@ function buildScorecard(state: GameState): ScorecardRow[] {
     kind: ScorecardRow['kind'],
     getValue: (sheet: YahtzeeSheet) => number | null,
   ): ScorecardRow => ({ label, kind, cells: sheets.map((sheet) => ({ value: getValue(sheet) })) });
-  const createBoxRow = (box: YahtzeeBoxName) =>
+  const createBoxRow = (box: YahtzeeBoxName): ScorecardRow =>
     createRow(YAHTZEE_BOXES[box].label, 'entry', ({ values }) => values[box] ?? null);
   return [
     ...UPPER_BOX_NAMES.map(createBoxRow),
