@@ -9,10 +9,12 @@ interface SystemState {
 interface FakeSystem extends SystemService {
   state: SystemState;
   emitForeground(): void;
+  emitBackPress(): void;
 }
 
 export function createFakeSystem(): FakeSystem {
   const foregroundListeners = new Set<() => void>();
+  const backPressListeners = new Set<() => void>();
   const state: SystemState = {
     isSplashScreenVisible: true,
     colorScheme: null,
@@ -34,6 +36,11 @@ export function createFakeSystem(): FakeSystem {
       foregroundListeners.add(listener);
       return () => void foregroundListeners.delete(listener);
     },
+    subscribeToBackPress(listener) {
+      backPressListeners.add(listener);
+      return () => void backPressListeners.delete(listener);
+    },
+    emitBackPress: () => [...backPressListeners].at(-1)?.(),
     emitForeground: () => foregroundListeners.forEach((listener) => listener()),
   };
 }
