@@ -5,7 +5,7 @@ import type { Subscription } from './Emitter';
 import type { FakeDevice, FakeLink } from './FakeDevice';
 
 /** What the fake central and peripheral exchange over a link. */
-export type GattMessage =
+type GattMessage =
   | { type: 'payloadLength'; byteCount: number }
   | { type: 'subscribe' | 'unsubscribe' }
   | { type: 'value'; base64Value: string };

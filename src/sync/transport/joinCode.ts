@@ -6,7 +6,7 @@ const CHECK_POLYNOMIAL = 0b100101;
 
 export const JOIN_CODE_LENGTH = 6;
 
-export interface JoinCodeFields {
+interface JoinCodeFields {
   /** The last two octets of the host's IPv4 address. */
   hostOctets: [number, number];
   /** 0 to 3. */
