@@ -1,0 +1,24 @@
+/** @type {import('knip').KnipConfig} */
+module.exports = {
+  entry: [
+    'metro.config.js',
+    // The preview is a second Expo project that uses this package's dependencies.
+    'dev/index.ts',
+    'dev/{babel,metro}.config.js',
+    'scripts/checkPhoneBundles.ts',
+    // loadModules() discovers these files at run time.
+    'e2e/screens/*.ts',
+    'bench/figures/*.ts',
+    'bench/tapScenarios/*.ts',
+  ],
+  // Knip enables this plugin by itself only when @babel/core is a direct dependency.
+  babel: true,
+  ignoreDependencies: [
+    // Knip assumes that every Expo app uses over-the-air updates.
+    'expo-updates',
+    // The jest-expo presets name these packages.
+    '@expo/vector-icons',
+    '@react-native/jest-preset',
+    'babel-jest',
+  ],
+};
