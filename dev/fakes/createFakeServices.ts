@@ -1,4 +1,5 @@
 import type { Services } from '../../src/platform/services';
+import { createFakeConnectivity } from '../connectivity/createFakeConnectivity';
 import { createFakeAccelerometer } from './createFakeAccelerometer';
 import { createFakeAccessibility } from './createFakeAccessibility';
 import { createFakeClock } from './createFakeClock';
@@ -30,6 +31,7 @@ async function createDefaultFakes() {
     accessibility: createFakeAccessibility(),
     errorReporter: createFakeErrorReporter(),
     system: createFakeSystem(),
+    connectivity: createFakeConnectivity(),
   } satisfies Services;
 }
 

@@ -1,4 +1,5 @@
 import type { Services } from '../../src/platform/services';
+import { createPreviewConnectivity } from '../connectivity/createPreviewConnectivity';
 import { createFakeFiles } from '../fakes/createFakeFiles';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { captureElement } from './captureElement';
@@ -21,6 +22,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     clock: { getTime: () => Date.now() },
     random: { getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)) },
     accelerometer: createPreviewAccelerometer(),
+    connectivity: createPreviewConnectivity(options.device),
     imageCapture: {
       captureView: async (view) => files.writeFile('capture.png', await captureElement(view)),
     },

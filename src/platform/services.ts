@@ -1,5 +1,6 @@
 import type { View } from 'react-native';
 
+import type { ConnectivityServices } from './connectivity';
 import type { SqliteService } from './sqlite';
 
 export type Unsubscribe = () => void;
@@ -109,4 +110,5 @@ export interface Services {
   accessibility: AccessibilityService;
   errorReporter: ErrorReporter;
   system: SystemService;
+  connectivity: ConnectivityServices;
 }
