@@ -1,10 +1,20 @@
 import { hasGame, selectPlayersIncludingDeleted } from '../db/backupRepository';
+import type { Database } from '../db/database';
 import { insertGameState } from '../db/gameRepository';
 import { insertPlayer } from '../db/playerRepository';
 import { createFailure, createSuccess, type Result } from '../scoring/result';
+import type { Player } from '../scoring/types';
 import { processBatches, type TaskContext } from './batches';
-import { linkSeats, matchPlayers } from './matchPlayers';
+import { linkSeats, matchPlayers, type PlayerMatches } from './matchPlayers';
 import type { RestorePlan } from './planRestore';
+
+function insertNewPlayers(database: Database, backupPlayers: Player[]): PlayerMatches {
+  const matches = matchPlayers(backupPlayers, selectPlayersIncludingDeleted(database));
+  for (const { localPlayer, isNew } of matches.values()) {
+    if (isNew) insertPlayer(database, localPlayer);
+  }
+  return matches;
+}
 
 /**
  * Inserts the plan's players, then its games, in one transaction per batch of whole games. It skips
@@ -12,24 +22,16 @@ import type { RestorePlan } from './planRestore';
  */
 export async function applyRestore(context: TaskContext, plan: RestorePlan): Promise<Result> {
   const { storage, games } = context.stores;
-  const matches = matchPlayers(plan.backupPlayers, selectPlayersIncludingDeleted(storage.database));
-  const newPlayers = [...matches.values()].filter(({ isNew }) => isNew);
+  const matches = storage.runWrite((database) => insertNewPlayers(database, plan.backupPlayers));
+  if (!matches.ok) return matches;
 
-  const playerFailure = await processBatches(context, null, newPlayers, (batch) => {
-    const result = storage.runWrite((database) => {
-      for (const { localPlayer } of batch) insertPlayer(database, localPlayer);
-    });
-    return result.ok ? null : result.failure;
-  });
-  if (playerFailure) return createFailure(playerFailure);
-
-  const gameFailure = await processBatches(context, 'writing', plan.newGames, (batch) => {
+  const failure = await processBatches(context, 'writing', plan.newGames, (batch) => {
     const stamp = games.createRowStamp();
     const result = storage.runWrite((database) => {
       const gameIds: string[] = [];
       for (const state of batch) {
         if (hasGame(database, state.game.id)) continue;
-        insertGameState(database, linkSeats(state, matches), stamp);
+        insertGameState(database, linkSeats(state, matches.value), stamp);
         gameIds.push(state.game.id);
       }
       return gameIds;
@@ -39,5 +41,5 @@ export async function applyRestore(context: TaskContext, plan: RestorePlan): Pro
     games.evictGames(result.value);
     return null;
   });
-  return gameFailure ? createFailure(gameFailure) : createSuccess(undefined);
+  return failure ? createFailure(failure) : createSuccess(undefined);
 }

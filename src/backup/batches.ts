@@ -24,7 +24,7 @@ export interface TaskContext {
 }
 
 /** A timer, because a resolved promise would not let React render or handle a touch. */
-export function yieldToEventLoop(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 

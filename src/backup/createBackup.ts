@@ -48,6 +48,8 @@ export async function createBackup(
     file: createExportedFile('Scorekeeper backup', createdAt, 'json', text),
     gameCount: gameTexts.length,
     skippedGames,
-    skippedPlayerNames: storedPlayers.filter(({ id }) => !playerIds.has(id)).map(({ name }) => name),
+    skippedPlayerNames: storedPlayers
+      .filter(({ id }) => !playerIds.has(id))
+      .map(({ name }) => name),
   });
 }

@@ -9,7 +9,7 @@ export interface PlayerMatch {
 }
 
 /** Keyed by the player's id in the backup. */
-type PlayerMatches = Map<string | null, PlayerMatch>;
+export type PlayerMatches = Map<string | null, PlayerMatch>;
 
 function indexByNameKey(players: Player[]): Map<string, Player> {
   const currentPlayers = players.filter(({ deletedAt }) => deletedAt === null);
