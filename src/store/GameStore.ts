@@ -1,16 +1,10 @@
-import {
-  deleteGameRows,
-  insertGameState,
-  selectGamePlayers,
-  updateGameAndPlayers,
-  updateLastPlayedAt,
-} from '../db/gameRepository';
-import { writeRowChanges, type RowStamp } from '../db/scoreRowRepository';
-import type { Services } from '../platform/services';
+import { deleteGameRows, selectGamePlayers } from '../db/gameRepository';
+import type { RowStamp } from '../db/scoreRowRepository';
+import type { Services, Unsubscribe } from '../platform/services';
 import { createFailure, createSuccess, type Failure, type Result } from '../scoring/result';
 import { invertRowChanges } from '../scoring/rowChanges';
-import { scoreGame } from '../scoring/scoreGame';
-import type { GameResult, GameState, Mutation, RowChange } from '../scoring/types';
+import { diffScoreRows } from '../scoring/rowDifferences';
+import type { GameState, Mutation, RowChange } from '../scoring/types';
 import { checkRowChanges, validateEntryOrder, validateGameInvariants } from '../scoring/validation';
 import {
   appendSeat,
@@ -24,49 +18,50 @@ import {
   type NewGame,
   type Participant,
 } from './gameTransitions';
-import { Listeners } from './Listeners';
-import { readGameState } from './readGameState';
+import {
+  EMPTY_HISTORY,
+  GameWriter,
+  type OpenGame,
+  type UndoHistory,
+  type WriteHook,
+} from './GameWriter';
 import type { Storage } from './Storage';
 
-/** A game held in memory. It is immutable: each change replaces it. */
-export interface OpenGame {
-  state: GameState;
-  result: GameResult;
-  /** This device's mutations, oldest first. */
-  undoStack: RowChange[][];
-  redoStack: RowChange[][];
+export type { OpenGame };
+
+interface SyncedWriteOptions {
+  /** Runs in place of the hooks from `addWriteHook`. */
+  hook: WriteHook;
+  authorDevice?: string;
+  /** Entries of the undo and redo stacks to remove, compared by identity. */
+  discardedHistory?: RowChange[][];
 }
-
-type UndoHistory = Pick<OpenGame, 'undoStack' | 'redoStack'>;
-
-const EMPTY_HISTORY: UndoHistory = { undoStack: [], redoStack: [] };
 
 const GAME_ENDED: Failure = {
   code: 'gameNotActive',
   message: 'This game has ended. Reopen it to change it.',
 };
 
+const HOST_ONLY: Failure = { code: 'hostOnly', message: 'Only the host can change this game.' };
+
 /** The one write path for games: validate, write one transaction, then notify. */
 export class GameStore {
-  private readonly openGames = new Map<string, Result<OpenGame>>();
-  private readonly listeners = new Listeners();
+  private readonly writer: GameWriter;
 
-  readonly subscribe = this.listeners.subscribe;
+  readonly subscribe: (listener: () => void) => Unsubscribe;
 
   constructor(
     private readonly storage: Storage,
     private readonly services: Pick<Services, 'ids' | 'clock' | 'errorReporter'>,
-    private readonly deviceId: string,
-  ) {}
+    deviceId: string,
+  ) {
+    this.writer = new GameWriter(storage, services, deviceId);
+    this.subscribe = this.writer.subscribe;
+  }
 
   /** Loads the game on first use, then returns the same object until the game changes. */
   getGame(gameId: string): Result<OpenGame> {
-    const cachedGame = this.openGames.get(gameId);
-    if (cachedGame) return cachedGame;
-    const state = readGameState(this.storage.database, gameId, this.services.errorReporter);
-    const game = state.ok ? createOpenGame(state.value, EMPTY_HISTORY) : state;
-    this.openGames.set(gameId, game);
-    return game;
+    return this.writer.getGame(gameId);
   }
 
   /** Returns the id of the new game. */
@@ -74,12 +69,8 @@ export class GameStore {
     const { ids, clock } = this.services;
     const state = createInitialState(newGame, ids.createId(), clock.getTime());
     if (!state.ok) return state;
-    const failure = validateGameInvariants(state.value);
-    if (failure) return createFailure(failure);
-    return this.storage.runWrite((database) => {
-      insertGameState(database, state.value, this.createRowStamp());
-      return state.value.game.id;
-    });
+    const result = this.writeGame(null, state.value, EMPTY_HISTORY);
+    return result.ok ? createSuccess(state.value.game.id) : result;
   }
 
   commitMutation({ gameId, changes }: Mutation): Result {
@@ -88,8 +79,10 @@ export class GameStore {
       if (!nextState.ok) return nextState;
       const failure = validateEntryOrder(state, changes);
       if (failure) return createFailure(failure);
-      const history = { undoStack: [...undoStack, changes], redoStack: [] };
-      return this.writeRows(nextState.value, changes, history);
+      return this.writer.commitWrite(
+        { previousState: state, state: nextState.value, changes },
+        { undoStack: [...undoStack, changes], redoStack: [] },
+      );
     });
   }
 
@@ -104,24 +97,25 @@ export class GameStore {
 
   finishGame(gameId: string): Result {
     return this.withActiveGame(gameId, ({ state }) =>
-      this.writeGame(toFinishedState(state, this.services.clock.getTime()), EMPTY_HISTORY),
+      this.writeGame(state, toFinishedState(state, this.services.clock.getTime()), EMPTY_HISTORY),
     );
   }
 
   abandonGame(gameId: string): Result {
     return this.withActiveGame(gameId, ({ state }) =>
-      this.writeGame(toAbandonedState(state, this.services.clock.getTime()), EMPTY_HISTORY),
+      this.writeGame(state, toAbandonedState(state, this.services.clock.getTime()), EMPTY_HISTORY),
     );
   }
 
   reopenGame(gameId: string): Result {
     const game = this.getGame(gameId);
-    return game.ok ? this.writeGame(toReopenedState(game.value.state), game.value) : game;
+    if (!game.ok) return game;
+    return this.writeGame(game.value.state, toReopenedState(game.value.state), game.value);
   }
 
   updateGameOptions(gameId: string, setup: EditableSetup): Result {
     return this.withActiveGame(gameId, (game) =>
-      this.writeGame(applySetup(game.state, setup), game),
+      this.writeGame(game.state, applySetup(game.state, setup), game),
     );
   }
 
@@ -130,7 +124,7 @@ export class GameStore {
       const state = appendSeat(game.state, participant);
       const changes = createStartingScoreChanges(game.state, startingScore);
       const nextState = changes.length > 0 ? checkRowChanges(state, changes) : createSuccess(state);
-      return nextState.ok ? this.writeGame(nextState.value, game, changes) : nextState;
+      return nextState.ok ? this.writeGame(game.state, nextState.value, game, changes) : nextState;
     });
   }
 
@@ -140,29 +134,44 @@ export class GameStore {
     return result;
   }
 
+  /** `hook` takes part in the transaction of each change that this device's user makes. */
+  addWriteHook(hook: WriteHook): Unsubscribe {
+    return this.writer.addWriteHook(hook);
+  }
+
+  /** Creates or replaces a game with a `state` that sync has validated. It cannot be undone. */
+  commitSyncedState(
+    state: GameState,
+    { hook, authorDevice, discardedHistory = [] }: SyncedWriteOptions,
+  ): Result {
+    const game = this.getGame(state.game.id);
+    const previousState = game.ok ? game.value.state : null;
+    const changes = previousState ? diffScoreRows(previousState, state) : [];
+    const history = game.ok && state.game.status === 'active' ? game.value : EMPTY_HISTORY;
+    const isKept = (entry: RowChange[]): boolean => !discardedHistory.includes(entry);
+    return this.writer.commitWrite(
+      { previousState, state, changes },
+      { undoStack: history.undoStack.filter(isKept), redoStack: history.redoStack.filter(isKept) },
+      { hooks: [hook], authorDevice },
+    );
+  }
+
   /** Makes the next `getGame` read these games again, after a write that bypassed this store. */
   evictGames(gameIds: string[]): void {
-    gameIds.forEach((gameId) => this.openGames.delete(gameId));
-    this.listeners.notifyAll();
+    this.writer.evictGames(gameIds);
   }
 
   /** Refreshes the games in memory after the player's name or color changed in storage. */
   reloadSeatsOfPlayer(playerId: string): void {
-    for (const [gameId, game] of this.openGames) {
-      if (!game.ok || !game.value.state.players.some((seat) => seat.playerId === playerId))
-        continue;
-      const players = selectGamePlayers(this.storage.database, gameId);
-      this.publishGame({ ...game.value.state, players }, game.value);
+    for (const game of this.writer.getOpenGames()) {
+      if (!game.state.players.some((seat) => seat.playerId === playerId)) continue;
+      const players = selectGamePlayers(this.storage.database, game.state.game.id);
+      this.writer.publishGame({ ...game.state, players }, game);
     }
   }
 
   createRowStamp(): RowStamp {
-    const { ids, clock } = this.services;
-    return {
-      createId: () => ids.createId(),
-      updatedAt: clock.getTime(),
-      authorDevice: this.deviceId,
-    };
+    return this.writer.createRowStamp();
   }
 
   private withActiveGame<Value>(
@@ -190,45 +199,27 @@ export class GameStore {
       const nextState = checkRowChanges(game.state, changes);
       if (!nextState.ok) {
         // The entry can never apply again, and keeping it would block the ones before it.
-        this.publishGame(game.state, remaining);
+        this.writer.publishGame(game.state, remaining);
         const message = `Can’t ${verb} that: the score has been changed since.`;
         return createFailure({ code: 'conflict', message });
       }
-      const history = { ...remaining, [target]: [...game[target], changes] };
-      const result = this.writeRows(nextState.value, changes, history);
+      const result = this.writer.commitWrite(
+        { previousState: game.state, state: nextState.value, changes, revertedChanges: latest },
+        { ...remaining, [target]: [...game[target], changes] },
+      );
       return result.ok ? createSuccess(changes) : result;
     });
   }
 
-  private writeRows(state: GameState, changes: RowChange[], history: UndoHistory): Result {
-    const stamp = this.createRowStamp();
-    const result = this.storage.runWrite((database) => {
-      writeRowChanges(database, state.game.id, changes, stamp);
-      updateLastPlayedAt(database, state.game.id, stamp.updatedAt);
-    });
-    if (result.ok) this.publishGame(state, history);
-    return result;
-  }
-
-  private writeGame(state: GameState, history: UndoHistory, changes: RowChange[] = []): Result {
-    const failure = validateGameInvariants(state);
+  /** Writes a change of status, players or options, which a guest must not make. */
+  private writeGame(
+    previousState: GameState | null,
+    state: GameState,
+    history: UndoHistory,
+    changes: RowChange[] = [],
+  ): Result {
+    const failure = state.game.sessionId === null ? validateGameInvariants(state) : HOST_ONLY;
     if (failure) return createFailure(failure);
-    const stamp = this.createRowStamp();
-    const result = this.storage.runWrite((database) => {
-      updateGameAndPlayers(database, state.game, state.players);
-      writeRowChanges(database, state.game.id, changes, stamp);
-      updateLastPlayedAt(database, state.game.id, stamp.updatedAt);
-    });
-    if (result.ok) this.publishGame(state, history);
-    return result;
+    return this.writer.commitWrite({ previousState, state, changes }, history);
   }
-
-  private publishGame(state: GameState, history: UndoHistory): void {
-    this.openGames.set(state.game.id, createOpenGame(state, history));
-    this.listeners.notifyAll();
-  }
-}
-
-function createOpenGame(state: GameState, { undoStack, redoStack }: UndoHistory): Result<OpenGame> {
-  return createSuccess({ state, result: scoreGame(state), undoStack, redoStack });
 }

@@ -127,3 +127,57 @@ CREATE TABLE `yahtzee_boxes` (
 	PRIMARY KEY(`game_id`, `seat`, `box`),
 	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `approved_guests` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`session_id` text NOT NULL,
+	`name` text NOT NULL,
+	`token` text NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `host_sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `client_receipts` (
+	`game_id` text NOT NULL,
+	`client_id` text NOT NULL,
+	`receipt` text NOT NULL,
+	PRIMARY KEY(`game_id`, `client_id`),
+	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `guest_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`game_id` text NOT NULL,
+	`address` text NOT NULL,
+	`token` text NOT NULL,
+	`guest_name` text NOT NULL,
+	`host_name` text NOT NULL,
+	`host_device_id` text NOT NULL,
+	`end_reason` text,
+	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `host_sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`game_id` text NOT NULL,
+	`shared_game_ids` text NOT NULL,
+	`host_name` text NOT NULL,
+	`address` text NOT NULL,
+	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `hosted_games` (
+	`game_id` text PRIMARY KEY NOT NULL,
+	`seq` integer NOT NULL,
+	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `joined_games` (
+	`game_id` text PRIMARY KEY NOT NULL,
+	`host_device_id` text NOT NULL,
+	`client_id` text NOT NULL,
+	`last_mutation_id` integer NOT NULL,
+	`rollback_changes` text NOT NULL,
+	`pending_mutations` text NOT NULL,
+	`rejections` text NOT NULL,
+	FOREIGN KEY (`game_id`) REFERENCES `games`(`id`) ON UPDATE no action ON DELETE cascade
+);
