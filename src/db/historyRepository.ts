@@ -13,6 +13,8 @@ export interface HistoryFilter {
   searchText: string;
 }
 
+export const HISTORY_PAGE_SIZE = 50;
+
 const LISTING_COLUMNS = {
   id: games.id,
   type: games.type,

@@ -33,11 +33,13 @@ export function formatDate(timestamp: number): string {
   });
 }
 
+export function isSameDay(firstTimestamp: number, secondTimestamp: number): boolean {
+  return new Date(firstTimestamp).toDateString() === new Date(secondTimestamp).toDateString();
+}
+
 /** Returns "Today", "Yesterday" or the date, by the local calendar. */
 export function formatDay(timestamp: number, now: number): string {
-  const day = new Date(timestamp).toDateString();
-  const reference = new Date(now);
-  if (day === reference.toDateString()) return 'Today';
-  reference.setDate(reference.getDate() - 1);
-  return day === reference.toDateString() ? 'Yesterday' : formatDate(timestamp);
+  if (isSameDay(timestamp, now)) return 'Today';
+  const yesterday = new Date(now).setDate(new Date(now).getDate() - 1);
+  return isSameDay(timestamp, yesterday) ? 'Yesterday' : formatDate(timestamp);
 }

@@ -1,0 +1,117 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+
+import type { Game, RowChange } from '../../scoring/types';
+import { Banner } from '../../ui/Banner';
+import { formatDate } from '../../ui/format';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { useGame } from '../GameContext';
+import { describeLead } from '../standings/rankedPlayers';
+import { useKeepAwake } from '../useKeepAwake';
+import { EndGameDialog } from './EndGameDialog';
+import { GameMenu, type MenuItem } from './GameMenu';
+import { ReadOnlyFooter } from './ReadOnlyFooter';
+import { useEndPrompt } from './useEndPrompt';
+import { useScoreAnnouncements } from './useScoreAnnouncements';
+import { useUndoActions } from './useUndoActions';
+
+const STATUS_LABELS = { active: 'Unfinished', finished: 'Finished', abandoned: 'Abandoned' };
+
+interface ScoreScreenFrameProps {
+  subtitle: string;
+  /** An icon button between Undo and the menu. */
+  headerAction?: ReactNode;
+  /** Menu items that change the game's setup. */
+  setupItems?: MenuItem[];
+  /** The entry buttons. A read-only screen shows Resume, Reopen or Results instead. */
+  footer?: ReactNode;
+  /** Defers the end prompt while the user is entering scores. */
+  isEntryOpen?: boolean;
+  isScrollable?: boolean;
+  keepsScreenAwake?: boolean;
+  /** Called after undo or redo, so that the screen can show the affected row. */
+  onReverted?(changes: RowChange[]): void;
+  children: ReactNode;
+}
+
+function describeStatus({ status, startedAt }: Game): string {
+  return `${STATUS_LABELS[status]} · ${formatDate(startedAt)}`;
+}
+
+/** The header, undo, menu and ending that every score screen shares. */
+export function ScoreScreenFrame({
+  subtitle,
+  headerAction,
+  setupItems = [],
+  footer,
+  isEntryOpen = false,
+  isScrollable,
+  keepsScreenAwake = true,
+  onReverted,
+  children,
+}: ScoreScreenFrameProps): ReactNode {
+  const { state, result, rankedPlayers, undoStack, isReadOnly } = useGame();
+  const [overlay, setOverlay] = useState<'menu' | 'endGame' | null>(null);
+  const { undoEntry, redoEntry } = useUndoActions(onReverted);
+  const { isDue, dismissPrompt } = useEndPrompt(isEntryOpen);
+  const canEnd = !isReadOnly && state.game.sessionId === null;
+  useKeepAwake(keepsScreenAwake && !isReadOnly);
+  useScoreAnnouncements();
+
+  function keepPlaying(): void {
+    setOverlay(null);
+    dismissPrompt();
+  }
+
+  const header = (
+    <>
+      <Header
+        title={state.game.title}
+        subtitle={isReadOnly ? describeStatus(state.game) : subtitle}
+      >
+        {!isReadOnly && (
+          <IconButton
+            label="Undo"
+            icon={Undo2}
+            isRepeatable
+            isDisabled={undoStack.length === 0}
+            onPress={undoEntry}
+          />
+        )}
+        {headerAction}
+        <IconButton label="Menu" icon={Ellipsis} onPress={() => setOverlay('menu')} />
+      </Header>
+      {canEnd && result.isEndConditionMet && (
+        <Banner
+          icon={Flag}
+          tone="accent"
+          message={describeLead(rankedPlayers)}
+          action={{ label: 'End game', onPress: () => setOverlay('endGame') }}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={isReadOnly ? <ReadOnlyFooter /> : footer}
+      isScrollable={isScrollable}
+    >
+      {children}
+      {overlay === 'menu' && (
+        <GameMenu
+          setupItems={setupItems}
+          onRedo={redoEntry}
+          onEndGame={() => setOverlay('endGame')}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+      {canEnd && (overlay === 'endGame' || isDue) && <EndGameDialog onCancel={keepPlaying} />}
+    </Screen>
+  );
+}

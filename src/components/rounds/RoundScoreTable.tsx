@@ -1,0 +1,110 @@
+import { useRef, type ReactNode } from 'react';
+import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { getOpenRound } from '../../scoring/rounds';
+import { buildScorecard, type ScorecardRow } from '../../scoring/scorecard';
+import type { GameState } from '../../scoring/types';
+import { formatNumber } from '../../ui/format';
+import { useContentWidth } from '../../ui/layout';
+import { estimateNumberWidth } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/ThemeProvider';
+import { useGame } from '../GameContext';
+import { sortBySeat } from '../standings/rankedPlayers';
+import {
+  NAME_ROW_HEIGHT,
+  NameRow,
+  ROUND_COLUMN_WIDTH,
+  RoundRow,
+  TOTAL_ROW_HEIGHT,
+  TotalRow,
+  type RoundCells,
+} from './RoundScoreRows';
+
+const MIN_COLUMN_WIDTH = 58;
+
+interface RoundScoreTableProps {
+  dealerSeat?: number;
+  /** Marks each round's best value, by the game's win mode. */
+  isBestHighlighted?: boolean;
+  onPressCell(cell: { round: number; seat: number }): void;
+}
+
+/** Returns the stored rounds, newest first, after an empty one if a new round can be started. */
+function buildRounds(state: GameState, isReadOnly: boolean): RoundCells[] {
+  const cellsByRound = buildScorecard(state)
+    .filter(({ kind }) => kind === 'entry')
+    .map(({ cells }): ScorecardRow['cells'] => cells);
+  if (cellsByRound.length === 0 || (!isReadOnly && getOpenRound(state) > cellsByRound.length)) {
+    cellsByRound.push(state.players.map(() => ({ value: null })));
+  }
+  return cellsByRound.map((cells, index) => ({ round: index + 1, cells })).reverse();
+}
+
+/** Rounds by players, with names and totals pinned. It needs a parent of bounded height. */
+export function RoundScoreTable({
+  dealerSeat,
+  isBestHighlighted = false,
+  onPressCell,
+}: RoundScoreTableProps): ReactNode {
+  const styles = useStyles();
+  const { state, rankedPlayers, isReadOnly } = useGame();
+  const scrollView = useRef<ScrollView>(null);
+  const rounds = buildRounds(state, isReadOnly);
+
+  const availableWidth = useContentWidth() - SPACING.sm - ROUND_COLUMN_WIDTH;
+  const totalWidths = rankedPlayers.map(({ total }) =>
+    estimateNumberWidth(formatNumber(total), 'body'),
+  );
+  const columnWidth = Math.max(
+    availableWidth / state.players.length,
+    MIN_COLUMN_WIDTH,
+    ...totalWidths.map((width) => width + SPACING.md),
+  );
+  const rowHeight = Math.round(MIN_TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale * 0.7));
+  const maxHeight = NAME_ROW_HEIGHT + rounds.length * rowHeight + TOTAL_ROW_HEIGHT;
+
+  return (
+    <View style={[styles.card, { maxHeight }]}>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        alwaysBounceHorizontal={false}
+        persistentScrollbar
+        onLayout={() => scrollView.current?.flashScrollIndicators()}
+      >
+        <View style={styles.table}>
+          <NameRow players={state.players} columnWidth={columnWidth} dealerSeat={dealerSeat} />
+          {/* Inverted, so that the list opens on the newest round without rendering the others. */}
+          <FlatList
+            inverted
+            data={rounds}
+            style={styles.list}
+            initialNumToRender={8}
+            maxToRenderPerBatch={4}
+            windowSize={3}
+            keyExtractor={({ round }) => String(round)}
+            getItemLayout={(_, index) => ({ index, length: rowHeight, offset: rowHeight * index })}
+            renderItem={({ item }) => (
+              <RoundRow
+                {...item}
+                players={state.players}
+                winMode={isBestHighlighted ? state.game.winMode : null}
+                columnWidth={columnWidth}
+                height={rowHeight}
+                onPressCell={isReadOnly ? null : onPressCell}
+              />
+            )}
+          />
+          <TotalRow players={sortBySeat(rankedPlayers)} columnWidth={columnWidth} />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flex: 1, borderRadius: RADII.card, backgroundColor: colors.surface, overflow: 'hidden' },
+  table: { paddingRight: SPACING.sm },
+  list: { flex: 1 },
+}));
