@@ -1,0 +1,33 @@
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+
+import { useGame } from '../../components/GameContext';
+import type { ScreenProps } from '../../navigation/routes';
+import { GameLoader } from './GameLoader';
+
+export function GameScreen({ route }: ScreenProps<'Game'>): ReactNode {
+  const { gameId, isReadOnly = false } = route.params;
+  return (
+    <GameLoader key={gameId} gameId={gameId} isReadOnly={isReadOnly}>
+      <ScoreScreenOfType isOpenedForPlay={!isReadOnly} />
+    </GameLoader>
+  );
+}
+
+function ScoreScreenOfType({ isOpenedForPlay }: { isOpenedForPlay: boolean }): ReactNode {
+  const { state, feature } = useGame();
+  const { id: gameId, status } = state.game;
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+
+  // Driven by the status, so that a guest follows when the host ends the game.
+  useEffect(() => {
+    if (!isOpenedForPlay || !isFocused) return;
+    if (status === 'abandoned') navigation.goBack();
+    if (status === 'finished') {
+      navigation.dispatch(StackActions.replace('Results', { gameId, isCelebrating: true }));
+    }
+  }, [navigation, gameId, status, isOpenedForPlay, isFocused]);
+
+  return <feature.ScoreScreen />;
+}

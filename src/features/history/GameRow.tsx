@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { GameBadge } from '../../components/art/GameArt';
+import { AvatarStack } from '../../components/players/AvatarStack';
+import { getLeaders } from '../../components/standings/rankedPlayers';
+import { selectGamePlayers } from '../../db/gameRepository';
+import type { GameListing } from '../../db/historyRepository';
+import type { GamePlayer } from '../../scoring/types';
+import { useStores } from '../../store/StoresContext';
+import { useQuery } from '../../store/useQuery';
+import { formatList, formatNumber } from '../../ui/format';
+import { Column } from '../../ui/layout';
+import { ListCard } from '../../ui/ListCard';
+import { Text } from '../../ui/Text';
+import { describeActiveGame } from '../game/describeActiveGame';
+
+const MAX_NAMED_WINNER_COUNT = 2;
+
+/** Reads the stored ranks, so that a finished game's score rows are never loaded for a list. */
+function describeResult(players: GamePlayer[]): string {
+  const winners = getLeaders(players);
+  const finalScore = winners[0]?.finalScore ?? null;
+  if (finalScore === null) return 'No winner';
+  const names =
+    winners.length > MAX_NAMED_WINNER_COUNT
+      ? `${winners.length} players`
+      : formatList(winners.map(({ displayName }) => displayName));
+  const verb = players.length === 1 ? 'finished' : winners.length === 1 ? 'won' : 'tied';
+  return `${names} ${verb} with ${formatNumber(finalScore)}`;
+}
+
+interface GameRowProps {
+  listing: GameListing;
+  /** An icon button at the trailing edge. */
+  action?: ReactNode;
+}
+
+/** Leads with the game's result, and opens the game read-only. */
+export function GameRow({ listing, action }: GameRowProps): ReactNode {
+  const { id: gameId, type, title, status } = listing;
+  const navigation = useNavigation();
+  const { games } = useStores();
+  const { players, headline, detail } = useQuery((database) => {
+    const seats = selectGamePlayers(database, gameId);
+    if (status === 'active') {
+      const { progress, lead } = describeActiveGame(games.getGame(gameId));
+      return { players: seats, headline: lead, detail: `${title} · Unfinished · ${progress}` };
+    }
+    const result = status === 'finished' ? describeResult(seats) : 'Abandoned';
+    return { players: seats, headline: result, detail: title };
+  });
+  return (
+    <ListCard
+      label={`${headline}, ${detail}`}
+      action={action}
+      onPress={() => navigation.navigate('Game', { gameId, isReadOnly: true })}
+    >
+      <GameBadge gameType={type} size={48} />
+      <Column fill gap="xs">
+        <Column>
+          <Text weight="bold">{headline}</Text>
+          <Text variant="caption" color="textMuted">
+            {detail}
+          </Text>
+        </Column>
+        <AvatarStack players={players} />
+      </Column>
+    </ListCard>
+  );
+}

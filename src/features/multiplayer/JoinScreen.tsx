@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+
+export function JoinScreen(): ReactNode {
+  return <Screen header={<Header title="Not built yet" />}>{null}</Screen>;
+}

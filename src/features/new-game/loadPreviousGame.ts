@@ -1,0 +1,24 @@
+import { toParticipant } from '../../components/players/PlayerChooser';
+import { selectRecentOwnGames } from '../../db/historyRepository';
+import { selectPlayers } from '../../db/playerRepository';
+import { getDefaultSetup } from '../../scoring/gameSetup';
+import type { GameType } from '../../scoring/types';
+import type { NewGame } from '../../store/gameTransitions';
+import type { Stores } from '../../store/openStores';
+
+/** Returns the options and remaining players of the last game of `gameType`, or the defaults. */
+export function loadPreviousGame({ storage, games }: Stores, gameType: GameType): NewGame {
+  const [listing] = selectRecentOwnGames(storage.database, gameType, 1);
+  const previousGame = listing && games.getGame(listing.id);
+  if (!previousGame?.ok) return { setup: getDefaultSetup(gameType), participants: [] };
+
+  const { game, players: seats, golfHoles } = previousGame.value.state;
+  const players = selectPlayers(storage.database);
+  return {
+    setup: game,
+    golfHoles,
+    participants: seats.flatMap(({ playerId }) =>
+      players.filter(({ id }) => id === playerId).map(toParticipant),
+    ),
+  };
+}
