@@ -31,6 +31,7 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }, 
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/test/setup/mockNativeViews.ts',
+      ...(testPattern.endsWith('.tsx') ? ['<rootDir>/test/setup/unmountAfterEach.ts'] : []),
       '<rootDir>/test/setup/failOnConsoleOutput.ts',
     ],
   };
