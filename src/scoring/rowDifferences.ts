@@ -1,6 +1,8 @@
 import { createUnoRoundChanges } from './games/uno/roundWinner';
+import { createSuccess, type Result } from './result';
 import { areRowsEqual, findStoredRow, getRowKey, SCORE_TABLES } from './rowChanges';
 import type { GameState, RowChange, ScoreRows, ScoreTable } from './types';
+import { checkRowChanges } from './validation';
 
 function diffTable<Table extends ScoreTable>(
   table: Table,
@@ -47,4 +49,9 @@ export function rebaseRowChanges(state: GameState, changes: RowChange[]): RowCha
     ? createUnoRoundChanges(state, unoWinner)
     : changes.map((change): RowChange => replaceBefore(state, change));
   return rebasedChanges.filter(({ table, before, after }) => !areRowsEqual(table, before, after));
+}
+
+/** As `checkRowChanges`, except that an empty `changes` is valid, as a difference can be. */
+export function checkOptionalChanges(state: GameState, changes: RowChange[]): Result<GameState> {
+  return changes.length > 0 ? checkRowChanges(state, changes) : createSuccess(state);
 }

@@ -3,7 +3,7 @@ import type { RowStamp } from '../db/scoreRowRepository';
 import type { Services, Unsubscribe } from '../platform/services';
 import { createFailure, createSuccess, type Failure, type Result } from '../scoring/result';
 import { invertRowChanges } from '../scoring/rowChanges';
-import { diffScoreRows } from '../scoring/rowDifferences';
+import { checkOptionalChanges, diffScoreRows } from '../scoring/rowDifferences';
 import type { GameState, Mutation, RowChange } from '../scoring/types';
 import { checkRowChanges, validateEntryOrder, validateGameInvariants } from '../scoring/validation';
 import {
@@ -123,7 +123,7 @@ export class GameStore {
     return this.withActiveGame(gameId, (game) => {
       const state = appendSeat(game.state, participant);
       const changes = createStartingScoreChanges(game.state, startingScore);
-      const nextState = changes.length > 0 ? checkRowChanges(state, changes) : createSuccess(state);
+      const nextState = checkOptionalChanges(state, changes);
       return nextState.ok ? this.writeGame(game.state, nextState.value, game, changes) : nextState;
     });
   }

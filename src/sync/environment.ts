@@ -26,3 +26,9 @@ export const startSystemTimer: StartTimer = (callback, delayMs) => {
 export function isSessionExpired({ endedAt }: Game, currentTime: number): boolean {
   return endedAt !== null && currentTime - endedAt > SESSION_EXPIRY_MS;
 }
+
+/** False for a game that exists but cannot be read. */
+export function isGameMissing({ stores }: SyncEnvironment, gameId: string): boolean {
+  const game = stores.games.getGame(gameId);
+  return !game.ok && game.failure.code === 'gameNotFound';
+}

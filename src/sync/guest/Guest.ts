@@ -130,7 +130,7 @@ export class Guest {
   }
 
   private abortAttempt(): void {
-    this.attempt?.link.close();
+    this.attempt?.link.leaveSession();
     this.attempt?.resolve(createJoinFailure('cancelled'));
     this.attempt = null;
   }

@@ -1,5 +1,5 @@
 import { replaceGuestSession, type GuestSessionRow } from '../../db/guestRepository';
-import { isSessionExpired, type SyncEnvironment } from '../environment';
+import { isGameMissing, isSessionExpired, type SyncEnvironment } from '../environment';
 import type { FollowedSession, GuestProblem } from '../status';
 import { Timer } from '../Timer';
 import { HostLink } from './HostLink';
@@ -35,8 +35,7 @@ export class GuestSession {
   }
 
   isGameDeleted(): boolean {
-    const game = this.environment.stores.games.getGame(this.row.gameId);
-    return !game.ok && game.failure.code === 'gameNotFound';
+    return isGameMissing(this.environment, this.row.gameId);
   }
 
   isExpired(): boolean {

@@ -2,8 +2,7 @@ import { selectGameDraft, upsertGameDraft } from '../../db/draftRepository';
 import { deleteGameRows } from '../../db/gameRepository';
 import type { JoinedGameRow } from '../../db/guestRepository';
 import { createFailure, createSuccess, type Failure, type Result } from '../../scoring/result';
-import { rebaseRowChanges } from '../../scoring/rowDifferences';
-import { checkRowChanges } from '../../scoring/validation';
+import { checkOptionalChanges, rebaseRowChanges } from '../../scoring/rowDifferences';
 import { toReopenedState } from '../../store/gameTransitions';
 import type { SyncEnvironment } from '../environment';
 import type { UndeliveredEntries } from '../status';
@@ -98,7 +97,7 @@ export class JoinedGames {
     let omittedEntryCount = 0;
     for (const mutation of replica.row.pendingMutations) {
       const changes = rebaseRowChanges(state, mutation.changes);
-      const nextState = changes.length > 0 ? checkRowChanges(state, changes) : createSuccess(state);
+      const nextState = checkOptionalChanges(state, changes);
       if (nextState.ok) state = nextState.value;
       else omittedEntryCount += 1;
     }

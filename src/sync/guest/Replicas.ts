@@ -9,11 +9,10 @@ import {
 import type { Receipt } from '../../db/schema/sync';
 import { createFailure, type Failure, type Result } from '../../scoring/result';
 import { applyRowChanges } from '../../scoring/rowChanges';
-import { diffScoreRows } from '../../scoring/rowDifferences';
+import { checkOptionalChanges, diffScoreRows } from '../../scoring/rowDifferences';
 import type { GameState, RowChange } from '../../scoring/types';
-import { checkRowChanges } from '../../scoring/validation';
 import type { GameWrite } from '../../store/GameWriter';
-import type { SyncEnvironment } from '../environment';
+import { isGameMissing, type SyncEnvironment } from '../environment';
 import { ProtocolError } from '../protocol/ProtocolError';
 import { isReceiptForHead, replayMutations, settleQueue, type Settlement } from './queue';
 import { applySeatLink, carrySeatLink, findSeatLink } from './seatLinks';
@@ -32,6 +31,13 @@ interface Snapshot {
   session: GuestSessionRow;
   /** The game that the guest followed before, whose seat link a new game inherits. */
   previousGameId: string | null;
+}
+
+interface ReplicaUpdate extends Settlement {
+  ids: Pick<JoinedGameRow, 'gameId' | 'hostDeviceId' | 'clientId'>;
+  confirmedState: GameState;
+  displayedState: GameState;
+  session?: GuestSessionRow;
 }
 
 const GAME_CONFLICT: Failure = {
@@ -78,9 +84,7 @@ export class Replicas {
   applySnapshot({ state, receipt, clientId, session, previousGameId }: Snapshot): Result {
     const { gameId, hostDeviceId } = session;
     const replica = this.getReplica(gameId);
-    const game = this.environment.stores.games.getGame(gameId);
-    const isNewGame = !game.ok && game.failure.code === 'gameNotFound';
-    if (!isNewGame && replica?.row.hostDeviceId !== hostDeviceId) {
+    if (!isGameMissing(this.environment, gameId) && replica?.row.hostDeviceId !== hostDeviceId) {
       return createFailure(GAME_CONFLICT);
     }
     const previousReplica = previousGameId === null ? null : this.getReplica(previousGameId);
@@ -88,12 +92,11 @@ export class Replicas {
       ? findSeatLink(replica.displayedState.players)
       : carrySeatLink(previousReplica?.displayedState.players ?? [], state.players);
     const queue = replica?.row ?? { lastMutationId: 0, pendingMutations: [], rejections: [] };
-    return this.commitConfirmedState(
-      { gameId, hostDeviceId, clientId },
-      applySeatLink(state, seatLink),
-      settleQueue(queue, receipt),
-      session,
-    );
+    const settlement = settleQueue(queue, receipt);
+    const confirmedState = applySeatLink(state, seatLink);
+    const displayedState = replayMutations(confirmedState, settlement.queue.pendingMutations);
+    const ids = { gameId, hostDeviceId, clientId };
+    return this.commitUpdate({ ids, ...settlement, confirmedState, displayedState, session });
   }
 
   /** Applies a broadcast or a receipt. Throws a `ProtocolError` if it does not fit `replica`. */
@@ -102,13 +105,19 @@ export class Replicas {
     if (receipt && !isReceiptForHead(row, receipt)) {
       throw new ProtocolError(`mutationId ${receipt.mutationId} is not in flight`);
     }
-    const confirmed = getConfirmedState(replica);
-    const nextState = changes.length > 0 ? checkRowChanges(confirmed, changes) : null;
-    if (nextState?.ok === false) {
+    const nextState = checkOptionalChanges(getConfirmedState(replica), changes);
+    if (!nextState.ok) {
       throw new ProtocolError(`Broadcast violates invariant ${nextState.failure.code}`);
     }
+    const confirmedState = nextState.value;
     const settlement = receipt ? settleQueue(row, receipt) : { queue: row, discardedHistory: [] };
-    return this.commitConfirmedState(row, nextState?.value ?? confirmed, settlement);
+    const { pendingMutations } = settlement.queue;
+    // Confirming the head changes no displayed row. A replay each time would be quadratic.
+    const isDraining = receipt?.outcome === 'applied' && pendingMutations.length > 0;
+    const displayedState = isDraining
+      ? replica.displayedState
+      : replayMutations(confirmedState, pendingMutations);
+    return this.commitUpdate({ ids: row, ...settlement, confirmedState, displayedState });
   }
 
   /** Returns the function to call after the commit. */
@@ -117,14 +126,10 @@ export class Replicas {
     return () => this.rows.set(row.gameId, row);
   }
 
-  private commitConfirmedState(
-    ids: Pick<JoinedGameRow, 'gameId' | 'hostDeviceId' | 'clientId'>,
-    confirmed: GameState,
-    { queue, discardedHistory }: Settlement,
-    session?: GuestSessionRow,
-  ): Result {
-    const displayedState = replayMutations(confirmed, queue.pendingMutations);
-    const row = { ...ids, ...queue, rollbackChanges: diffScoreRows(displayedState, confirmed) };
+  private commitUpdate(update: ReplicaUpdate): Result {
+    const { ids, queue, discardedHistory, confirmedState, displayedState, session } = update;
+    const rollbackChanges = diffScoreRows(displayedState, confirmedState);
+    const row = { ...ids, ...queue, rollbackChanges };
     return this.environment.stores.games.commitSyncedState(displayedState, {
       authorDevice: ids.hostDeviceId,
       discardedHistory,

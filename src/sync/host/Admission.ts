@@ -20,6 +20,8 @@ import type { GuestChannel } from './GameServer';
 
 export const MAX_GUEST_COUNT = 7;
 const MAX_UNAPPROVED_CONNECTION_COUNT = 16;
+/** Unanswered requests must leave connections free for approved guests to reconnect. */
+const MAX_REQUEST_COUNT = 8;
 /** Twice the size of a mutation with `MAX_CHANGE_COUNT` changes. */
 const MAX_GUEST_FRAME_BYTE_COUNT = 128 * 1024;
 const TOKEN_BYTE_COUNT = 16;
@@ -161,7 +163,8 @@ export class Admission {
   }
 
   private addRequest(peer: Peer): void {
-    if (!this.hasCapacityFor(peer)) return closePeer(peer, 'sessionFull');
+    const isQueueFull = this.getPeers('waiting').length >= MAX_REQUEST_COUNT;
+    if (isQueueFull || !this.hasCapacityFor(peer)) return closePeer(peer, 'sessionFull');
     this.enterStage(peer, 'waiting');
     peer.channel.sendMessage({ kind: 'wait' });
   }

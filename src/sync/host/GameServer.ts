@@ -43,7 +43,7 @@ export class GameServer {
     this.subscriptions.delete(channel);
   }
 
-  /** Returns a failure if the outcome could not be stored. The guest must then send it again. */
+  /** Returns null for an ignored mutation, and a failure if its outcome could not be stored. */
   handleMutation(
     channel: GuestChannel,
     { gameId, payload }: { gameId: string; payload: NumberedMutation },

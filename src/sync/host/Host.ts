@@ -176,7 +176,7 @@ export class Host {
   private handleGamesChange(): void {
     // A foreign key has already deleted the stored session with its game.
     if (this.session?.isGameDeleted()) this.closeSession('hostStopped');
-    this.session?.refreshSnapshots();
+    this.session?.handleGamesChange();
   }
 
   private publishStatus(): void {

@@ -2,7 +2,7 @@ import type { Database } from '../../db/database';
 import { upsertHostSession, type HostSessionRow } from '../../db/hostRepository';
 import { createSuccess, type Result } from '../../scoring/result';
 import type { GameWrite } from '../../store/GameWriter';
-import { isSessionExpired, type SyncEnvironment } from '../environment';
+import { isGameMissing, isSessionExpired, type SyncEnvironment } from '../environment';
 import type { CloseReason } from '../protocol/messages';
 import { ProtocolError } from '../protocol/ProtocolError';
 import type { HostedSession } from '../status';
@@ -44,8 +44,7 @@ export class HostSession {
   }
 
   isGameDeleted(): boolean {
-    const game = this.environment.stores.games.getGame(this.row.gameId);
-    return !game.ok && game.failure.code === 'gameNotFound';
+    return isGameMissing(this.environment, this.row.gameId);
   }
 
   isExpired(): boolean {
@@ -70,7 +69,8 @@ export class HostSession {
     return isShared ? this.server.recordLocalWrite(database, write) : null;
   }
 
-  refreshSnapshots(): void {
+  handleGamesChange(): void {
+    this.setWriteFailure(false);
     this.server.refreshSnapshots();
   }
 
@@ -113,8 +113,12 @@ export class HostSession {
     if (!result) return;
     // The guest reconnects with backoff and sends the mutation again.
     if (!result.ok) channel.close();
-    if (this.hasWriteFailure === !result.ok) return;
-    this.hasWriteFailure = !result.ok;
+    this.setWriteFailure(!result.ok);
+  }
+
+  private setWriteFailure(hasWriteFailure: boolean): void {
+    if (this.hasWriteFailure === hasWriteFailure) return;
+    this.hasWriteFailure = hasWriteFailure;
     this.onChange();
   }
 }

@@ -1,8 +1,8 @@
 import type { Receipt } from '../../db/schema/sync';
-import { createFailure, createSuccess, type Failure, type Result } from '../../scoring/result';
+import { createFailure, type Failure } from '../../scoring/result';
 import { applyRowChanges, areRowsEqual, findStoredRow } from '../../scoring/rowChanges';
+import { checkOptionalChanges } from '../../scoring/rowDifferences';
 import type { GameState, RowChange } from '../../scoring/types';
-import { checkRowChanges } from '../../scoring/validation';
 import type { NumberedMutation } from '../protocol/messages';
 
 export interface Resolution {
@@ -34,16 +34,6 @@ function omitNoOps(state: GameState, changes: RowChange[]): RowChange[] {
   });
 }
 
-function checkChanges(
-  state: GameState,
-  changes: RowChange[],
-  isShared: boolean,
-): Result<GameState> {
-  if (changes.length === 0) return createSuccess(state);
-  if (!isShared && state.game.status === 'active') return createFailure(GAME_NOT_SHARED);
-  return checkRowChanges(state, changes);
-}
-
 /** Decides the outcome of a guest's mutation. `isShared` is false for an earlier game. */
 export function resolveMutation(
   state: GameState,
@@ -52,7 +42,11 @@ export function resolveMutation(
 ): Resolution {
   const { mutationId } = mutation;
   const changes = omitNoOps(state, mutation.changes);
-  const nextState = checkChanges(state, changes, isShared);
+  // An ended game gives the more specific reason.
+  const isRefused = !isShared && changes.length > 0 && state.game.status === 'active';
+  const nextState = isRefused
+    ? createFailure(GAME_NOT_SHARED)
+    : checkOptionalChanges(state, changes);
   if (nextState.ok) {
     const outcome = changes.length < mutation.changes.length ? 'merged' : 'applied';
     return { receipt: { mutationId, outcome }, changes, state: nextState.value };
