@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 
 import type { SqliteClient } from '../platform/sqlite';
+import { assertSchemaSupported } from './assertSchemaSupported';
 import { cacheStatements } from './cacheStatements';
 import type { Database } from './database';
 import migrations from './migrations/migrations';
@@ -15,6 +16,7 @@ export async function openDatabase(client: SqliteClient): Promise<Database> {
   const driverClient = cacheStatements(client) as unknown as DriverClient;
   const database = drizzle(driverClient, { casing: 'snake_case' });
   await migrate(database, migrations);
+  assertSchemaSupported(database);
   // After migrating, because a table rebuild with foreign keys on would cascade deletes.
   client.execSync('PRAGMA foreign_keys = ON;');
   return database;
