@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { PixelRatio } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text, type TextColor } from './Text';
@@ -59,7 +60,7 @@ export function Button({
         weight="semibold"
         color={color}
         align="center"
-        numberOfLines={2}
+        numberOfLines={PixelRatio.getFontScale() > 1 ? 2 : 1}
         maxFontSizeMultiplier={1.5}
         style={styles.label}
       >

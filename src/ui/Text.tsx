@@ -26,6 +26,13 @@ const VARIANTS = {
 const LINE_HEIGHT_RATIO = 1.25;
 const DIGIT_WIDTH_RATIO = 0.62;
 
+const BASE_STYLE: TextStyle = {
+  fontVariant: ['tabular-nums'],
+  includeFontPadding: false,
+  // Without this, a right-to-left name would align away from its avatar.
+  textAlign: 'left',
+};
+
 export type TextVariant = keyof typeof VARIANTS;
 /** `ink` and `white` are the same in both schemes, for player colors and solid accents. */
 export type TextColor = keyof ReturnType<typeof useColorStyles>;
@@ -90,7 +97,7 @@ const sizeStyles = StyleSheet.create<Record<string, TextStyle>>(
   Object.fromEntries(
     Object.entries(VARIANTS).map(([name, { fontSize }]) => [
       name,
-      { ...getSizeStyle(fontSize), fontVariant: ['tabular-nums'], includeFontPadding: false },
+      { ...BASE_STYLE, ...getSizeStyle(fontSize) },
     ]),
   ),
 );

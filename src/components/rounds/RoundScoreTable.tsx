@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { getOpenRound } from '../../scoring/rounds';
@@ -50,6 +50,7 @@ export function RoundScoreTable({
   const styles = useStyles();
   const { state, rankedPlayers, isReadOnly } = useGame();
   const scrollView = useRef<ScrollView>(null);
+  const [listHeight, setListHeight] = useState(0);
   const rounds = buildRounds(state, isReadOnly);
 
   const availableWidth = useContentWidth() - SPACING.sm - ROUND_COLUMN_WIDTH;
@@ -61,8 +62,12 @@ export function RoundScoreTable({
     MIN_COLUMN_WIDTH,
     ...totalWidths.map((width) => width + SPACING.md),
   );
-  const rowHeight = Math.round(MIN_TOUCH_SIZE * Math.max(1, useWindowDimensions().fontScale * 0.7));
-  const maxHeight = NAME_ROW_HEIGHT + rounds.length * rowHeight + TOTAL_ROW_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const minRowHeight = Math.round(MIN_TOUCH_SIZE * Math.max(1, fontScale * 0.7));
+  const maxHeight = NAME_ROW_HEIGHT + rounds.length * minRowHeight + TOTAL_ROW_HEIGHT;
+  // A whole number of rows fills the list, so that none is cut off under the names.
+  const visibleRowCount = Math.floor(listHeight / minRowHeight);
+  const rowHeight = visibleRowCount > 0 ? listHeight / visibleRowCount : minRowHeight;
 
   return (
     <View style={[styles.card, { maxHeight }]}>
@@ -80,6 +85,7 @@ export function RoundScoreTable({
             inverted
             data={rounds}
             style={styles.list}
+            onLayout={({ nativeEvent }) => setListHeight(Math.round(nativeEvent.layout.height))}
             initialNumToRender={8}
             maxToRenderPerBatch={4}
             windowSize={3}

@@ -1,7 +1,7 @@
 import { SCORE_TABLES } from '../../scoring/rowChanges';
 import { sortByRank } from '../../scoring/standings';
 import type { GameResult, GameState, Standing } from '../../scoring/types';
-import { formatList, formatNumber, NO_VALUE } from '../../ui/format';
+import { formatList, formatNumber } from '../../ui/format';
 import type { GameFeature, StandingText } from '../gameFeature';
 
 export interface RankedPlayer extends Standing, StandingText {
@@ -56,7 +56,7 @@ export function describeLead(players: RankedPlayer[]): string {
   const [leader] = leaders;
   if (!leader) return 'No scores yet';
   const names = formatNames(leaders.map(({ name }) => name));
-  if (players.length === 1) return `${names} ${NO_VALUE} ${formatScore(leader)} so far`;
+  if (players.length === 1) return `${names} is at ${formatScore(leader)}`;
   const phrase = leader.leadPhrase ?? `with ${formatScore(leader)}`;
   return `${names} ${leaders.length === 1 ? 'leads' : 'lead'} ${phrase}`;
 }

@@ -17,6 +17,7 @@ import { MAX_PLAYER_COUNT } from '../../scoring/gameSetup';
 import { getDealerSeat, getOpenRound } from '../../scoring/rounds';
 import { Button } from '../../ui/Button';
 import { Card, CARD_PADDING, useContentWidth, useIsShortScreen } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { EditSetupSheet } from './EditSetupSheet';
 import { LatePlayerSheet } from './LatePlayerSheet';
 import { TargetProgress } from './TargetProgress';
@@ -71,6 +72,11 @@ export function CustomScoreScreen(): ReactNode {
         {target !== null && <TargetProgress players={rankedPlayers} target={target} />}
       </Card>
       <RoundScoreTable dealerSeat={dealer?.seat} isBestHighlighted onPressCell={setEntryCell} />
+      {!isReadOnly && state.roundEntries.length === 0 && (
+        <Text color="textMuted" align="center">
+          Add a round after each hand. Tap any score later to change it.
+        </Text>
+      )}
       {entryCell && <RoundEntrySheet initialCell={entryCell} onClose={() => setEntryCell(null)} />}
       {sheet === 'setup' && <EditSetupSheet onClose={() => setSheet(null)} />}
       {sheet === 'latePlayer' && <LatePlayerSheet onClose={() => setSheet(null)} />}
