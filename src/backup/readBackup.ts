@@ -6,11 +6,16 @@ import type { GameState, Player } from '../scoring/types';
 import { validateGameState } from '../scoring/validation';
 import { deriveSeatResults, type Backup } from './backupFormat';
 import { processItems, type TaskContext } from './batches';
+import { findInvalidField, fullGameStateSchema } from './findInvalidField';
 import { parseBackupFile } from './parseBackupFile';
 
 function createEntryFailure(kind: 'Player' | 'Game', index: number, reason: string): Failure {
   const message = `${kind} ${index + 1} in this backup isn’t valid. ${reason}`;
   return { code: `invalid${kind}`, message };
+}
+
+function describeInvalidField(path: string | null): string {
+  return `Its data is damaged or incomplete${path === null ? '' : ` at “${path}”`}.`;
 }
 
 async function validatePlayers(context: TaskContext, values: unknown[]): Promise<Result<Player[]>> {
@@ -19,7 +24,9 @@ async function validatePlayers(context: TaskContext, values: unknown[]): Promise
   const failure = await processItems(context, null, values, (value) => {
     const refusePlayer = (reason: string): Failure =>
       createEntryFailure('Player', playersById.size, reason);
-    if (!playerSchema.isValidSync(value)) return refusePlayer('Its data is damaged or incomplete.');
+    if (!playerSchema.isValidSync(value)) {
+      return refusePlayer(describeInvalidField(findInvalidField(playerSchema, value)));
+    }
     const name = normalizeName(value.name);
     const isDeleted = value.deletedAt !== null;
     if (playersById.has(value.id) || (!isDeleted && nameKeys.has(getNameKey(name)))) {
@@ -41,10 +48,18 @@ function hasDerivedResults(state: GameState): boolean {
   });
 }
 
+/** Normalizes text as the app does when it is typed, since an editor may decompose accents. */
 function normalizeGame(state: GameState): GameState {
+  const { title, options } = state.game;
+  const course = options.courseName && { courseName: normalizeName(options.courseName) };
   return {
     ...state,
-    game: { ...state.game, title: normalizeName(state.game.title), sessionId: null },
+    game: {
+      ...state.game,
+      title: normalizeName(title),
+      options: { ...options, ...course },
+      sessionId: null,
+    },
     players: state.players.map((seat) => ({
       ...seat,
       displayName: normalizeName(seat.displayName),
@@ -63,7 +78,11 @@ async function validateGames(
     const refuseGame = (reason: string): Failure =>
       createEntryFailure('Game', gamesById.size, reason);
     const result = validateGameState(value);
-    if (!result.ok) return refuseGame(result.failure.message);
+    if (!result.ok) {
+      const { code, message } = result.failure;
+      if (code !== 'invalidGame') return refuseGame(message);
+      return refuseGame(describeInvalidField(findInvalidField(fullGameStateSchema, value)));
+    }
     const state = result.value;
     if (gamesById.has(state.game.id)) return refuseGame('It is listed twice.');
     if (state.players.some(({ playerId }) => playerId !== null && !playerIds.has(playerId))) {

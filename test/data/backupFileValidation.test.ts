@@ -1,3 +1,4 @@
+import { createGameState } from '../../dev/samples/createGameState';
 import { planRestore } from '../../src/backup/planRestore';
 import {
   createBackupText,
@@ -49,6 +50,20 @@ describe('a file that an editor saved again', () => {
     await restoreText(device, transformText(backupText));
 
     expect(readHistory(device.stores)).toEqual(createTwoGameHistory());
+  });
+
+  it('has its course names normalized', async () => {
+    const options = { holeCount: 9, firstHole: 1, courseName: 'Ble\u0301\u00A0Vert\0' };
+    const { players } = createTwoGameHistory();
+    const games = [createGameState({ type: 'golf', players, options })];
+    const device = await createDevice();
+
+    await restoreText(
+      device,
+      editBackup((document) => Object.assign(document, { games })),
+    );
+
+    expect(readHistory(device.stores).games[0].game.options.courseName).toBe('Blé Vert');
   });
 
   it.each(['latin1', 'utf16le'])('is refused in %s, which would garble names', async (encoding) => {
@@ -120,15 +135,19 @@ describe('a file that is not a whole backup', () => {
 
 describe('a backup with one invalid entry', () => {
   const MISMATCH = 'Its results don’t match its scores.';
-  const DAMAGED = 'The data of this game is damaged or incomplete.';
 
   it.each([
     ['a wrong finalScore', 1, ({ games }) => (games[0].players[0].finalScore = 50), MISMATCH],
     ['a wrong rank', 1, ({ games }) => (games[0].players[0].rank = 1), MISMATCH],
     ['a wrong isComplete', 1, ({ games }) => (games[0].players[0].isComplete = false), MISMATCH],
     ['results while active', 2, ({ games }) => (games[1].players[0].finalScore = 30), MISMATCH],
-    ['a score as text', 2, ({ games }) => (games[1].roundEntries[0].points = '30'), DAMAGED],
-    ['no fields', 3, ({ games }) => games.push(null), DAMAGED],
+    [
+      'a score as text',
+      2,
+      ({ games }) => (games[1].roundEntries[0].points = '30'),
+      'Its data is damaged or incomplete at “roundEntries[0].points”.',
+    ],
+    ['no fields', 3, ({ games }) => games.push(null), 'Its data is damaged or incomplete.'],
     ['a repeated id', 3, ({ games }) => games.push(games[0]), 'It is listed twice.'],
     [
       'a score out of range',
@@ -151,8 +170,8 @@ describe('a backup with one invalid entry', () => {
   it.each([
     [{ id: 'player-1' }, 'Zoë is listed twice.'],
     [{ name: 'RAVI' }, 'RAVI is listed twice.'],
-    [{ name: ' ' }, 'Its data is damaged or incomplete.'],
-    [{ color: 'red' }, 'Its data is damaged or incomplete.'],
+    [{ name: ' ' }, 'Its data is damaged or incomplete at “name”.'],
+    [{ color: 'red' }, 'Its data is damaged or incomplete at “color”.'],
   ])('names the player with %j', async (fields, reason) => {
     const text = editBackup(({ players }) => Object.assign(players[1], fields));
 

@@ -14,11 +14,24 @@ function BackupArt(): ReactNode {
   return (
     <View aria-hidden>
       <Svg width={72} height={64} viewBox="0 0 72 64">
-        <Rect x={4} y={8} width={38} height={48} rx={7} fill={WHITE} opacity={0.35} transform="rotate(-12 23 32)" />
+        <Rect
+          x={4}
+          y={8}
+          width={38}
+          height={48}
+          rx={7}
+          fill={WHITE}
+          opacity={0.35}
+          transform="rotate(-12 23 32)"
+        />
         <G strokeLinecap="round" strokeLinejoin="round" strokeWidth={3.5}>
           <Rect x={16} y={4} width={40} height={52} rx={7} fill={WHITE} />
           <Path d="M25 17h22M25 27h14M25 37h8" stroke={accentSolid} />
-          <Path d="M55 27l15 6v11c0 9-6 15-15 18-9-3-15-9-15-18V33z" fill={GOLD} stroke={accentSolid} />
+          <Path
+            d="M55 27l15 6v11c0 9-6 15-15 18-9-3-15-9-15-18V33z"
+            fill={GOLD}
+            stroke={accentSolid}
+          />
           <Path d="M49.5 44.5l4 4 7-8" fill="none" stroke={accentSolid} />
         </G>
       </Svg>

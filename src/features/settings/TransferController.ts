@@ -82,7 +82,11 @@ export class TransferController {
     } catch (error) {
       this.services.errorReporter.reportError(error);
       const message = 'Couldn’t get that file. Download it to your phone and try again.';
-      this.setState({ status: 'refused', fileName: null, failure: { code: 'pickFailed', message } });
+      this.setState({
+        status: 'refused',
+        fileName: null,
+        failure: { code: 'pickFailed', message },
+      });
       return null;
     }
   }

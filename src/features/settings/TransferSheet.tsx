@@ -99,8 +99,8 @@ function getSheetContent(state: TransferState, transfer: TransferController): Sh
         <>
           {failure !== CANCELED && <Notice message={failure.message} />}
           <Text color="textMuted">
-            The games added so far are kept. Continue now, or restore the same file later to add
-            the rest.
+            The games added so far are kept. Continue now, or restore the same file later to add the
+            rest.
           </Text>
         </>
       ),
