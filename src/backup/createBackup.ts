@@ -47,6 +47,7 @@ export async function createBackup(
   return createSuccess({
     file: createExportedFile('Scorekeeper backup', createdAt, 'json', text),
     gameCount: gameTexts.length,
+    playerCount: players.filter(({ deletedAt }) => deletedAt === null).length,
     skippedGames,
     skippedPlayerNames: storedPlayers
       .filter(({ id }) => !playerIds.has(id))

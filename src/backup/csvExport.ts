@@ -88,6 +88,7 @@ export async function createHistoryCsv(context: TaskContext): Promise<Result<His
   return createSuccess({
     file: createExportedFile('Scorekeeper history', context.services.clock.getTime(), 'csv', text),
     gameCount: gameTexts.length,
+    playerCount: null,
     skippedGames,
     skippedPlayerNames: [],
   });

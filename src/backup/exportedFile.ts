@@ -12,6 +12,8 @@ export interface ExportedFile {
 export interface HistoryExport {
   file: ExportedFile;
   gameCount: number;
+  /** Excludes deleted players. Null for a file that has no list of players. */
+  playerCount: number | null;
   skippedGames: GameLabel[];
   skippedPlayerNames: string[];
 }

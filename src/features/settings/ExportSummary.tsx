@@ -1,4 +1,3 @@
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 
 import type { HistoryExport } from '../../backup/exportedFile';
@@ -29,7 +28,10 @@ export function ExportSummary({ kind, output }: ExportSummaryProps): ReactNode {
   return (
     <>
       <Row>
-        <CountTile icon={History} count={output.gameCount} noun="game" suffix="in this file" />
+        <CountTile count={output.gameCount} noun="game" suffix="in this file" />
+        {output.playerCount !== null && (
+          <CountTile count={output.playerCount} noun="player" suffix="in this file" />
+        )}
       </Row>
       <SkippedItems noun="game" items={output.skippedGames.map(formatGameLabel)} />
       <SkippedItems noun="player" items={output.skippedPlayerNames} />

@@ -72,7 +72,7 @@ export function HistoryCard({ gameCount, playerCount }: HistoryCardProps): React
       <Text weight="semibold" color="white">
         {gameCount + playerCount === 0
           ? 'New phone? Restore a backup to bring your games with you.'
-          : 'This phone has the only copy. Back up to keep your scores safe.'}
+          : 'Scores aren’t stored online. Back up to keep them if you lose this phone.'}
       </Text>
     </Card>
   );

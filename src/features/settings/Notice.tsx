@@ -33,11 +33,11 @@ export function Notice({ message, items = [], hint }: NoticeProps): ReactNode {
         <Text role="alert" weight="semibold">
           {message}
         </Text>
+        {hint !== undefined && <Text variant="caption">{hint}</Text>}
         {items.slice(0, MAX_ITEM_COUNT).map((item, index) => (
           <Text key={index}>{item}</Text>
         ))}
         {hiddenCount > 0 && <Text>{`and ${formatNumber(hiddenCount)} more`}</Text>}
-        {hint !== undefined && <Text variant="caption">{hint}</Text>}
       </Column>
     </View>
   );
@@ -46,7 +46,6 @@ export function Notice({ message, items = [], hint }: NoticeProps): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   notice: {
     flexDirection: 'row',
-    alignSelf: 'stretch',
     gap: SPACING.md,
     padding: CARD_PADDING,
     borderRadius: RADII.control,

@@ -1,5 +1,3 @@
-import History from 'lucide-react-native/icons/history';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import type { RestorePlan } from '../../backup/planRestore';
@@ -33,8 +31,8 @@ export function RestoreSummary({ plan, isApplied }: RestoreSummaryProps): ReactN
   return (
     <>
       <Row>
-        <CountTile icon={History} count={newGames.length} noun="game" suffix={suffix} />
-        <CountTile icon={Users} count={listedPlayers.length} noun="player" suffix={suffix} />
+        <CountTile count={newGames.length} noun="game" suffix={suffix} />
+        <CountTile count={listedPlayers.length} noun="player" suffix={suffix} />
       </Row>
       <Text color="textMuted">{sentences.filter(Boolean).join(' ')}</Text>
       {differingGames.length > 0 && (

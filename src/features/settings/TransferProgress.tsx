@@ -36,6 +36,6 @@ export function TransferProgress({ progress }: { progress: Progress | null }): R
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: SPACING.md },
+  container: { paddingBottom: SPACING.md },
   labels: { justifyContent: 'space-between', flexWrap: 'wrap' },
 });

@@ -1,5 +1,6 @@
 import Share from 'lucide-react-native/icons/share';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { match } from 'ts-pattern';
 
 import { CANCELED } from '../../backup/batches';
@@ -8,7 +9,9 @@ import { useServices } from '../../platform/ServicesContext';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { formatDate } from '../../ui/format';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 import { ExportSummary } from './ExportSummary';
 import { Notice } from './Notice';
 import { RestoreSummary } from './RestoreSummary';
@@ -28,7 +31,7 @@ const TITLES = {
 interface SheetContent {
   title: string;
   subtitle?: string;
-  children: ReactNode;
+  body: ReactNode;
   footer: ReactNode;
 }
 
@@ -42,13 +45,13 @@ function getSheetContent(state: TransferState, transfer: TransferController): Sh
     .with({ status: 'idle' }, () => null)
     .with({ status: 'running' }, ({ kind, progress }) => ({
       title: TITLES[kind].running,
-      children: <TransferProgress progress={progress} />,
+      body: <TransferProgress progress={progress} />,
       footer: <Button label="Stop" variant="secondary" onPress={() => transfer.close()} />,
     }))
     .with({ status: 'exported' }, ({ kind, output }) => ({
       title: TITLES[kind].exported,
       subtitle: output.file.name,
-      children: <ExportSummary kind={kind} output={output} />,
+      body: <ExportSummary kind={kind} output={output} />,
       footer: (
         <Button
           label="Save or send"
@@ -59,13 +62,13 @@ function getSheetContent(state: TransferState, transfer: TransferController): Sh
     }))
     .with({ status: 'exportFailed' }, ({ kind, failure }) => ({
       title: TITLES[kind].exportFailed,
-      children: <Notice message={failure.message} />,
+      body: <Notice message={failure.message} />,
       footer: <Button label="Try again" onPress={() => void transfer.exportHistory(kind)} />,
     }))
     .with({ status: 'refused' }, ({ fileName, failure }) => ({
       title: 'Can’t restore this file',
       subtitle: fileName ?? undefined,
-      children: (
+      body: (
         <>
           <Notice message={failure.message} />
           <Text color="textMuted">Nothing on this phone was changed.</Text>
@@ -78,7 +81,7 @@ function getSheetContent(state: TransferState, transfer: TransferController): Sh
       return {
         title: hasAdditions ? 'Restore this backup?' : 'Nothing to add',
         subtitle: formatBackupDate(plan),
-        children: <RestoreSummary plan={plan} isApplied={false} />,
+        body: <RestoreSummary plan={plan} isApplied={false} />,
         footer: hasAdditions ? (
           <Button label="Restore" onPress={() => void transfer.confirmRestore(plan)} />
         ) : (
@@ -89,13 +92,13 @@ function getSheetContent(state: TransferState, transfer: TransferController): Sh
     .with({ status: 'restored' }, ({ plan }) => ({
       title: 'Backup restored',
       subtitle: formatBackupDate(plan),
-      children: <RestoreSummary plan={plan} isApplied />,
+      body: <RestoreSummary plan={plan} isApplied />,
       footer: doneButton,
     }))
     .with({ status: 'interrupted' }, ({ plan, failure }) => ({
       title: 'Restore stopped',
       subtitle: formatBackupDate(plan),
-      children: (
+      body: (
         <>
           {failure !== CANCELED && <Notice message={failure.message} />}
           <Text color="textMuted">
@@ -120,5 +123,14 @@ export function TransferSheet({ transfer }: { transfer: TransferController }): R
     if (title !== undefined) accessibility.announceText(title);
   }, [title, accessibility]);
 
-  return content && <BottomSheet {...content} onClose={() => transfer.close()} />;
+  if (!content) return null;
+  return (
+    <BottomSheet {...content} onClose={() => transfer.close()}>
+      <Column gap="md" style={styles.body}>
+        {content.body}
+      </Column>
+    </BottomSheet>
+  );
 }
+
+const styles = StyleSheet.create({ body: { paddingTop: SPACING.sm } });
