@@ -60,7 +60,10 @@ function validateScore({ hole, strokes, putts }: GolfScore): Failure | null {
   return validateHoleNumber(hole);
 }
 
-export function validateGolfRows({ golfHoles, golfScores }: GameState): Failure | null {
+export function validateGolfRows({
+  golfHoles,
+  golfScores,
+}: Pick<GameState, 'golfHoles' | 'golfScores'>): Failure | null {
   return findFailure(golfHoles, validateHole) ?? findFailure(golfScores, validateScore);
 }
 
