@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { AppShell } from './AppShell';
+import { NewerSchemaError } from './db/assertSchemaSupported';
 import { ErrorBoundary } from './features/errors/ErrorBoundary';
 import { RecoveryScreen } from './features/settings/RecoveryScreen';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -11,14 +12,17 @@ import { openStores, type Stores } from './store/openStores';
 import { StoresContext, useSettings } from './store/StoresContext';
 import { FONT_ASSETS } from './ui/fonts';
 
-type Startup = { status: 'opening' } | { status: 'failed' } | { status: 'ready'; stores: Stores };
+type Startup =
+  | { status: 'opening' }
+  | { status: 'failed'; isSchemaNewer: boolean }
+  | { status: 'ready'; stores: Stores };
 
 async function startApp(services: Services): Promise<Startup> {
   try {
     return { status: 'ready', stores: await openStores(services) };
   } catch (error) {
     services.errorReporter.reportError(error);
-    return { status: 'failed' };
+    return { status: 'failed', isSchemaNewer: error instanceof NewerSchemaError };
   }
 }
 
@@ -52,7 +56,10 @@ export function App({ services }: { services: Services }): ReactNode {
         </StoresContext>
       ) : (
         <AppShell theme="system">
-          <RecoveryScreen onRetry={retryStartup} />
+          <RecoveryScreen
+            isSchemaNewer={startup.status === 'failed' && startup.isSchemaNewer}
+            onRetry={retryStartup}
+          />
         </AppShell>
       )}
     </ServicesContext>

@@ -1,7 +1,7 @@
 import { and, count, desc, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import { getNameKey } from '../scoring/playerName';
-import type { Game, GameType } from '../scoring/types';
+import { GAME_TYPES, type Game, type GameType } from '../scoring/types';
 import type { Database } from './database';
 import { gamePlayers, games } from './schema/games';
 
@@ -17,7 +17,10 @@ export const HISTORY_PAGE_SIZE = 50;
 
 const LISTING_COLUMNS = {
   id: games.id,
-  type: games.type,
+  // A game of an unknown type is still listed, so that it can be deleted.
+  type: sql`${games.type}`.mapWith(
+    (value): GameType => GAME_TYPES.find((type) => type === value) ?? 'custom',
+  ),
   title: games.title,
   status: games.status,
   startedAt: games.startedAt,
