@@ -53,6 +53,7 @@ export function GameList({ filter, onDelete }: GameListProps): ReactNode {
 
   return (
     <FlatList
+      aria-label="Games"
       data={listings}
       contentContainerStyle={styles.list}
       initialNumToRender={8}
