@@ -180,3 +180,23 @@ describe('game-level changes', () => {
     expect(games.getGame(gameId)).toMatchObject({ failure: { code: 'gameNotFound' } });
   });
 });
+
+describe('a write hook', () => {
+  it('rolls the entry back if it throws', async () => {
+    const { stores, games, gameId, readStoredState } = await createStoresWithGame();
+    games.addWriteHook(() => {
+      throw new Error('Hook failed');
+    });
+    expect(commitPoints(stores, gameId, FIRST_ENTRY).ok).toBe(false);
+    expect((await readStoredState()).roundEntries).toEqual([]);
+  });
+
+  it('finishes before subscribers are notified', async () => {
+    const { stores, games, gameId } = await createStoresWithGame();
+    const calls = [];
+    games.subscribe(() => calls.push('subscriber'));
+    games.addWriteHook(() => () => calls.push('afterCommit'));
+    commitPoints(stores, gameId, FIRST_ENTRY);
+    expect(calls).toEqual(['afterCommit', 'subscriber']);
+  });
+});

@@ -1,11 +1,12 @@
 import { deleteGameRows, selectGamePlayers } from '../db/gameRepository';
 import type { RowStamp } from '../db/scoreRowRepository';
 import type { Services, Unsubscribe } from '../platform/services';
-import { createFailure, createSuccess, type Failure, type Result } from '../scoring/result';
+import { createFailure, createSuccess, type Result } from '../scoring/result';
 import { invertRowChanges } from '../scoring/rowChanges';
 import { checkOptionalChanges, diffScoreRows } from '../scoring/rowDifferences';
 import type { GameState, Mutation, RowChange } from '../scoring/types';
 import { checkRowChanges, validateEntryOrder, validateGameInvariants } from '../scoring/validation';
+import { GAME_ENDED, GAME_NOT_FOUND, HOST_ONLY } from './gameFailures';
 import {
   appendSeat,
   applySetup,
@@ -36,13 +37,6 @@ interface SyncedWriteOptions {
   /** Entries of the undo and redo stacks to remove, compared by identity. */
   discardedHistory?: RowChange[][];
 }
-
-const GAME_ENDED: Failure = {
-  code: 'gameNotActive',
-  message: 'This game has ended. Reopen it to change it.',
-};
-
-const HOST_ONLY: Failure = { code: 'hostOnly', message: 'Only the host can change this game.' };
 
 /** The one write path for games: validate, write one transaction, then notify. */
 export class GameStore {
@@ -130,7 +124,7 @@ export class GameStore {
 
   deleteGame(gameId: string): Result {
     const result = this.storage.runWrite((database) => deleteGameRows(database, gameId));
-    if (result.ok) this.evictGames([gameId]);
+    if (result.ok) this.markGameDeleted(gameId);
     return result;
   }
 
@@ -145,6 +139,7 @@ export class GameStore {
     { hook, authorDevice, discardedHistory = [] }: SyncedWriteOptions,
   ): Result {
     const game = this.getGame(state.game.id);
+    if (!game.ok && game.failure.code !== GAME_NOT_FOUND.code) return game;
     const previousState = game.ok ? game.value.state : null;
     const changes = previousState ? diffScoreRows(previousState, state) : [];
     const history = game.ok && state.game.status === 'active' ? game.value : EMPTY_HISTORY;
@@ -154,6 +149,11 @@ export class GameStore {
       { undoStack: history.undoStack.filter(isKept), redoStack: history.redoStack.filter(isKept) },
       { hooks: [hook], authorDevice },
     );
+  }
+
+  /** Makes `getGame` report the game as deleted, without a read that could fail. */
+  markGameDeleted(gameId: string): void {
+    this.writer.publishFailure(gameId, GAME_NOT_FOUND);
   }
 
   /** Makes the next `getGame` read these games again, after a write that bypassed this store. */

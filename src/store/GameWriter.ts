@@ -2,7 +2,7 @@ import type { Database } from '../db/database';
 import { insertGameState, updateGameAndPlayers, updateLastPlayedAt } from '../db/gameRepository';
 import { writeRowChanges, type RowStamp } from '../db/scoreRowRepository';
 import type { Services, Unsubscribe } from '../platform/services';
-import { createSuccess, type Result } from '../scoring/result';
+import { createFailure, createSuccess, type Failure, type Result } from '../scoring/result';
 import { scoreGame } from '../scoring/scoreGame';
 import type { GameResult, GameState, RowChange } from '../scoring/types';
 import { Listeners } from './Listeners';
@@ -98,6 +98,11 @@ export class GameWriter {
   /** Replaces a game in memory with a `state` that is already stored. */
   publishGame(state: GameState, history: UndoHistory): void {
     this.openGames.set(state.game.id, createOpenGame(state, history));
+    this.listeners.notifyAll();
+  }
+
+  publishFailure(gameId: string, failure: Failure): void {
+    this.openGames.set(gameId, createFailure(failure));
     this.listeners.notifyAll();
   }
 

@@ -1,5 +1,6 @@
 import type { Services, Unsubscribe } from '../platform/services';
 import type { Game } from '../scoring/types';
+import { GAME_NOT_FOUND } from '../store/gameFailures';
 import type { Stores } from '../store/openStores';
 import type { Transports } from './transport/types';
 
@@ -30,5 +31,5 @@ export function isSessionExpired({ endedAt }: Game, currentTime: number): boolea
 /** False for a game that exists but cannot be read. */
 export function isGameMissing({ stores }: SyncEnvironment, gameId: string): boolean {
   const game = stores.games.getGame(gameId);
-  return !game.ok && game.failure.code === 'gameNotFound';
+  return !game.ok && game.failure.code === GAME_NOT_FOUND.code;
 }

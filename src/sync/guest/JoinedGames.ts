@@ -109,7 +109,7 @@ export class JoinedGames {
           const draft = selectGameDraft(database, gameId);
           if (draft) upsertGameDraft(database, game.id, draft);
           deleteGameRows(database, gameId);
-          return () => stores.games.evictGames([gameId]);
+          return () => stores.games.markGameDeleted(gameId);
         },
       },
     );

@@ -109,11 +109,16 @@ export class HostSession {
       const { clientId } = request.payload;
       return this.server.addSubscription({ channel, deviceId, gameId, clientId });
     }
-    const result = this.server.handleMutation(channel, request, this.row.gameId);
-    if (!result) return;
-    // The guest reconnects with backoff and sends the mutation again.
-    if (!result.ok) channel.close();
-    this.setWriteFailure(!result.ok);
+    try {
+      const result = this.server.handleMutation(channel, request, this.row.gameId);
+      if (result) this.setWriteFailure(!result.ok);
+      // The guest reconnects with backoff and sends the mutation again.
+      if (result?.ok === false) channel.close();
+    } catch (error) {
+      // A failed read also leaves the mutation unstored. The channel reports it and closes.
+      if (!(error instanceof ProtocolError)) this.setWriteFailure(true);
+      throw error;
+    }
   }
 
   private setWriteFailure(hasWriteFailure: boolean): void {
