@@ -2,6 +2,7 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { App } from '../../src/App';
+import { selectPlayerStatistics } from '../../src/db/statisticsRepository';
 import { renderApp, tap } from '../support/renderApp';
 import { corruptGame, createDevice, createTwoGameHistory } from './backupFixtures';
 
@@ -97,5 +98,15 @@ describe.each([
     tap(/^History/);
 
     expect(screen.getByRole('button', { name: otherRowName })).toBeOnTheScreen();
+  });
+
+  it('does not break the statistics of the other games', async () => {
+    const { stores } = await createDevice(createTwoGameHistory());
+    stores.games.finishGame('rummy');
+    corruptRows(stores, 'hearts');
+
+    const { overall } = selectPlayerStatistics(stores.storage.database, 'player-1');
+
+    expect(overall.winCount).toBe(1);
   });
 });

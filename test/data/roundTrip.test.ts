@@ -9,6 +9,7 @@ import { createRandom } from '../../dev/samples/random';
 import { pickSetup } from '../../dev/samples/sample';
 import { selectHistory } from '../../src/db/historyRepository';
 import { selectPlayerListings } from '../../src/db/playerRepository';
+import { selectPlayerStatistics } from '../../src/db/statisticsRepository';
 import { getNameKey, normalizeName, validatePlayerName } from '../../src/scoring/playerName';
 import { scoreGame } from '../../src/scoring/scoreGame';
 import { GAME_STATUSES, GAME_TYPES } from '../../src/scoring/types';
@@ -72,6 +73,7 @@ function readVisibleData(stores) {
     players,
     games,
     standings: games.map((state) => scoreGame(state).standings),
+    statistics: players.map(({ id }) => selectPlayerStatistics(database, id)),
     historyList: selectHistory(database, { category: 'all', searchText: '' }, 100),
     playerList: selectPlayerListings(database),
   };

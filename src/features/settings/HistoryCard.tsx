@@ -63,7 +63,7 @@ export function HistoryCard({ gameCount, playerCount }: HistoryCardProps): React
   return (
     <Card style={styles.card}>
       <Row>
-        <Row gap="xl" fill>
+        <Row gap="xl" fill style={styles.statistics}>
           <Statistic count={gameCount} noun="game" />
           <Statistic count={playerCount} noun="player" />
         </Row>
@@ -80,4 +80,5 @@ export function HistoryCard({ gameCount, playerCount }: HistoryCardProps): React
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { padding: SPACING.lg, backgroundColor: colors.accentSolid },
+  statistics: { flexWrap: 'wrap', rowGap: SPACING.sm },
 }));
