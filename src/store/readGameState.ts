@@ -4,6 +4,7 @@ import type { ErrorReporter } from '../platform/services';
 import { createFailure, createSuccess, type Result } from '../scoring/result';
 import type { GameState } from '../scoring/types';
 import { validateGameInvariants } from '../scoring/validation';
+import { GAME_NOT_FOUND } from './gameFailures';
 
 /** Returns a failure for a missing or corrupt game, so that one game cannot break a list. */
 export function readGameState(
@@ -13,7 +14,7 @@ export function readGameState(
 ): Result<GameState> {
   try {
     const state = selectGameState(database, gameId);
-    if (!state) return createFailure({ code: 'gameNotFound', message: 'This game was deleted.' });
+    if (!state) return createFailure(GAME_NOT_FOUND);
     const failure = validateGameInvariants(state);
     if (failure) throw new Error(`Stored game ${gameId} violates invariant ${failure.code}`);
     return createSuccess(state);
