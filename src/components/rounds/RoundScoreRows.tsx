@@ -65,25 +65,43 @@ interface TotalRowProps {
 
 export function TotalRow({ players, columnWidth }: TotalRowProps): ReactNode {
   const styles = useStyles();
-  const width = columnWidth - CELL_GAP;
   return (
     <View style={[styles.pinnedRow, styles.totalRow]}>
       {players.map(({ seat, name, total, rank }) => (
-        <View
+        <TotalCell
           key={seat}
-          accessible
-          role="img"
-          aria-label={`${name}’s total, ${formatNumber(total)}`}
-          style={[styles.chip, styles.total, rank === 1 && styles.leadingTotal, { width }]}
-        >
-          <CountingNumber
-            value={total}
-            variant="heading"
-            color={rank === 1 ? 'ink' : 'text'}
-            fitWidth={width - CELL_GAP}
-          />
-        </View>
+          name={name}
+          total={total}
+          isLeading={rank === 1}
+          width={columnWidth - CELL_GAP}
+        />
       ))}
+    </View>
+  );
+}
+
+interface TotalCellProps {
+  name: string;
+  total: number;
+  isLeading: boolean;
+  width: number;
+}
+
+function TotalCell({ name, total, isLeading, width }: TotalCellProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${name}’s total, ${formatNumber(total)}`}
+      style={[styles.chip, styles.total, isLeading && styles.leadingTotal, { width }]}
+    >
+      <CountingNumber
+        value={total}
+        variant="heading"
+        color={isLeading ? 'ink' : 'text'}
+        fitWidth={width - CELL_GAP}
+      />
     </View>
   );
 }

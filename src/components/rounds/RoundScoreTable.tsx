@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { FlatList, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { getOpenRound } from '../../scoring/rounds';
@@ -48,7 +48,8 @@ export function RoundScoreTable({
   onPressCell,
 }: RoundScoreTableProps): ReactNode {
   const styles = useStyles();
-  const { state, rankedPlayers, isReadOnly } = useGame();
+  // Deferred, so that the keypad above the table responds before the table renders.
+  const { state, rankedPlayers, isReadOnly } = useDeferredValue(useGame());
   const scrollView = useRef<ScrollView>(null);
   const [listHeight, setListHeight] = useState(0);
   const rounds = buildRounds(state, isReadOnly);
@@ -65,9 +66,10 @@ export function RoundScoreTable({
   const { fontScale } = useWindowDimensions();
   const minRowHeight = Math.round(MIN_TOUCH_SIZE * Math.max(1, fontScale * 0.7));
   const maxHeight = NAME_ROW_HEIGHT + rounds.length * minRowHeight + TOTAL_ROW_HEIGHT;
-  // A whole number of rows fills the list, so that none is cut off under the names.
+  // A whole number of rows fills the list, so that none is cut off under the names. A fractional
+  // height would leave gaps between measured rows, and the list would then render every row.
   const visibleRowCount = Math.floor(listHeight / minRowHeight);
-  const rowHeight = visibleRowCount > 0 ? listHeight / visibleRowCount : minRowHeight;
+  const rowHeight = visibleRowCount > 0 ? Math.floor(listHeight / visibleRowCount) : minRowHeight;
 
   return (
     <View style={[styles.card, { maxHeight }]}>

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
 import { useGame } from '../../components/GameContext';
@@ -26,6 +26,8 @@ export function CustomScoreScreen(): ReactNode {
   const { state, rankedPlayers, isReadOnly } = useGame();
   const [entryCell, setEntryCell] = useState<RoundCell | null>(null);
   const [sheet, setSheet] = useState<'setup' | 'latePlayer' | null>(null);
+  // Deferred, so that the keypad above the podium responds before the podium renders.
+  const shownPlayers = useDeferredValue(rankedPlayers);
   const podiumWidth = useContentWidth() - 2 * CARD_PADDING;
   const podiumSize = useIsShortScreen() ? 'compact' : 'regular';
 
@@ -68,8 +70,8 @@ export function CustomScoreScreen(): ReactNode {
       }
     >
       <Card>
-        <Podium players={rankedPlayers} width={podiumWidth} size={podiumSize} />
-        {target !== null && <TargetProgress players={rankedPlayers} target={target} />}
+        <Podium players={shownPlayers} width={podiumWidth} size={podiumSize} />
+        {target !== null && <TargetProgress players={shownPlayers} target={target} />}
       </Card>
       <RoundScoreTable dealerSeat={dealer?.seat} isBestHighlighted onPressCell={setEntryCell} />
       {!isReadOnly && state.roundEntries.length === 0 && (
