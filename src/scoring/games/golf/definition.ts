@@ -1,7 +1,7 @@
 import { computeRanks, createStandings } from '../../standings';
 import type { GameResult, GameState } from '../../types';
 import type { GameDefinition, ScorecardCell, ScorecardRow } from '../gameDefinition';
-import { getHoleNumbers, getPar, isFrontNine, MAX_HOLE } from './course';
+import { getHoleNumbers, getPar, isFrontNine, MAX_HOLE, UNNAMED_COURSE_TITLE } from './course';
 import { formatToPar, type PlayedHole } from './holeResult';
 import { getGolfScore, getPlayedHoles } from './round';
 import { summarizeHoles } from './summarizeHoles';
@@ -70,7 +70,7 @@ function buildScorecard(state: GameState): ScorecardRow[] {
 export const golfDefinition: GameDefinition = {
   defaultSetup: {
     type: 'golf',
-    title: 'Golf',
+    title: UNNAMED_COURSE_TITLE,
     winMode: 'low',
     target: null,
     options: { holeCount: MAX_HOLE, firstHole: 1, courseName: '' },

@@ -1,0 +1,69 @@
+import Table2 from 'lucide-react-native/icons/table-2';
+import { useState, type ReactNode } from 'react';
+
+import { EndGameDialog } from '../../../components/frame/EndGameDialog';
+import { ScoreScreenFrame } from '../../../components/frame/ScoreScreenFrame';
+import { useGame } from '../../../components/GameContext';
+import { getHoleNumbers, getPar } from '../../../scoring/games/golf/course';
+import { getIncompleteHoles } from '../../../scoring/games/golf/progress';
+import { formatCount } from '../../../ui/format';
+import { IconButton } from '../../../ui/IconButton';
+import { describeHoles } from '../describeRound';
+import { GridSheet } from '../grid/GridSheet';
+import { GolferList } from './GolferList';
+import { HoleFooter } from './HoleFooter';
+import { HoleHero } from './HoleHero';
+import { HoleSwipeProvider, SwipeArea } from './holeSwipe';
+import { useHoleEditor } from './useHoleEditor';
+
+export function HoleScreen(): ReactNode {
+  const { state } = useGame();
+  const { game, players } = state;
+  const { selection, selectHole, selectChangedRow, setPar, updateScore } = useHoleEditor();
+  const [overlay, setOverlay] = useState<'grid' | 'endGame' | null>(null);
+  const { hole } = selection;
+  const holes = getHoleNumbers(game);
+  const incompleteHoles = getIncompleteHoles(state);
+  const openGrid = (): void => setOverlay('grid');
+  const closeOverlay = (): void => setOverlay(null);
+
+  return (
+    <ScoreScreenFrame
+      subtitle={`${describeHoles(game)} · ${formatCount(players.length, 'golfer')}`}
+      headerAction={<IconButton label="Scorecard" icon={Table2} onPress={openGrid} />}
+      isScrollable={false}
+      keepsScreenAwake={false}
+      // Putts and the fairway follow the last strokes, so the footer offers the end instead.
+      isEntryOpen
+      onReverted={selectChangedRow}
+      footer={
+        <HoleFooter
+          hole={hole}
+          holes={holes}
+          incompleteHoles={incompleteHoles}
+          canFinish={game.sessionId === null}
+          onSelectHole={selectHole}
+          onFinish={() => setOverlay('endGame')}
+          onOpenGrid={openGrid}
+        />
+      }
+    >
+      <HoleSwipeProvider hole={hole} onSelectHole={selectHole}>
+        <SwipeArea>
+          <HoleHero
+            hole={hole}
+            par={getPar(state, hole)}
+            holes={holes}
+            incompleteHoles={incompleteHoles}
+            onChangePar={setPar}
+          />
+        </SwipeArea>
+        <GolferList selection={selection} onSelect={selectHole} onChangeScore={updateScore} />
+      </HoleSwipeProvider>
+      {overlay === 'grid' && (
+        <GridSheet currentHole={hole} onSelectCell={selectHole} onClose={closeOverlay} />
+      )}
+      {overlay === 'endGame' && <EndGameDialog onCancel={closeOverlay} />}
+    </ScoreScreenFrame>
+  );
+}
