@@ -62,6 +62,8 @@ export function createGameState({
       sessionId: null,
       ...getDefaultSetup(gameFields.type),
       ...gameFields,
+      // A golf round's title is its course.
+      ...(gameFields.options?.courseName && { title: gameFields.options.courseName }),
     },
     players: createGamePlayers(players),
     roundEntries,

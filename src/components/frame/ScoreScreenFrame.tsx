@@ -29,7 +29,7 @@ interface ScoreScreenFrameProps {
   setupItems?: MenuItem[];
   /** The entry buttons. A read-only screen shows Resume, Reopen or Results instead. */
   footer?: ReactNode;
-  /** Defers the end prompt while the user is entering scores. */
+  /** Defers the end prompt and its banner while the user is entering scores. */
   isEntryOpen?: boolean;
   isScrollable?: boolean;
   keepsScreenAwake?: boolean;
@@ -85,7 +85,7 @@ export function ScoreScreenFrame({
         {headerAction}
         <IconButton label="Menu" icon={Ellipsis} onPress={() => setOverlay('menu')} />
       </Header>
-      {canEnd && result.isEndConditionMet && (
+      {canEnd && result.isEndConditionMet && !isEntryOpen && (
         <Banner
           icon={Flag}
           tone="accent"
