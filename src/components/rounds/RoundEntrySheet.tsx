@@ -3,15 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
 
 import { findRoundEntry, getOpenRound, isRoundInProgress } from '../../scoring/rounds';
-import { createRowDeletion, createRowUpsert } from '../../scoring/rowChanges';
-import type { GameState, RowChange } from '../../scoring/types';
+import { areRowsEqual, createRowDeletion, createRowUpsert } from '../../scoring/rowChanges';
+import type { GameState, RoundEntry, RowChange } from '../../scoring/types';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { formatNumber, NO_VALUE } from '../../ui/format';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
+import { PointsPad } from '../cards/PointsPad';
+import { usePointsInput, type CardKind } from '../cards/usePointsInput';
 import { useCommitChanges, useGame } from '../GameContext';
 import { ExpressionDisplay } from '../keypad/ExpressionDisplay';
-import { ScoreKeypad } from '../keypad/ScoreKeypad';
-import { useKeypadInput } from '../keypad/useKeypadInput';
 import { PlayerTabs } from '../players/PlayerTabs';
 
 export interface RoundCell {
@@ -30,42 +32,74 @@ export function getFirstOpenCell(state: GameState): RoundCell {
   return { round, seat: findEmptySeat(state, round, 0) ?? 0 };
 }
 
-/** A null `points` clears the cell. */
-function createCellChanges(state: GameState, cell: RoundCell, points: number | null): RowChange[] {
+/** A null `entry` clears the cell. */
+function createCellChanges(
+  state: GameState,
+  cell: RoundCell,
+  entry: RoundEntry | null,
+): RowChange[] {
   const stored = findRoundEntry(state, cell.seat, cell.round);
-  if (points === null) return stored ? [createRowDeletion('roundEntries', stored)] : [];
-  if (points === stored?.points) return [];
-  return [createRowUpsert(state, 'roundEntries', { ...cell, points, meta: stored?.meta ?? {} })];
+  if (entry === null) return stored ? [createRowDeletion('roundEntries', stored)] : [];
+  if (areRowsEqual('roundEntries', stored, entry)) return [];
+  return [createRowUpsert(state, 'roundEntries', entry)];
+}
+
+/** A completed phase without points means that the player went out, which scores 0. */
+function createEntry(
+  cell: RoundCell,
+  points: number | null,
+  meta: RoundEntry['meta'],
+): RoundEntry | null {
+  return points === null && !meta.phaseDone ? null : { ...cell, points: points ?? 0, meta };
+}
+
+function formatEntry(entry: RoundEntry | null): string {
+  if (!entry) return NO_VALUE;
+  return `${formatNumber(entry.points)}${entry.meta.phaseDone ? ' ✓' : ''}`;
 }
 
 interface RoundEntrySheetProps {
   initialCell: RoundCell;
+  /** Offers counting these cards instead of typing. */
+  cardKinds?: CardKind[];
+  /** Adds the "Phase completed" switch, and returns its description for `cell`. */
+  describePhase?(cell: RoundCell): string;
   onClose(): void;
 }
 
 /** Enters a round in one pass. Each step commits one cell, so closing the sheet loses none. */
-export function RoundEntrySheet({ initialCell, onClose }: RoundEntrySheetProps): ReactNode {
+export function RoundEntrySheet({
+  initialCell,
+  cardKinds,
+  describePhase,
+  onClose,
+}: RoundEntrySheetProps): ReactNode {
   const { state, result } = useGame();
   const commitChanges = useCommitChanges();
   const [cell, setCell] = useState(initialCell);
   const { round, seat } = cell;
-  const storedPoints = findRoundEntry(state, seat, round)?.points ?? null;
-  const { expression, value, isEdited, pressKey, resetInput } = useKeypadInput(storedPoints);
-  const [isCorrection] = useState(storedPoints !== null);
+  const stored = findRoundEntry(state, seat, round);
+  const input = usePointsInput(stored?.points ?? null, 'keypad');
+  const [editedMeta, setEditedMeta] = useState<RoundEntry['meta'] | null>(null);
+  const [isCorrection] = useState(stored !== null);
   const [wasRoundInProgress] = useState(isRoundInProgress(state) && round === getOpenRound(state));
+  const { requestClose, discardDialog } = useDiscardConfirmation(input.cards.length > 0, onClose);
 
+  const entry = createEntry(cell, input.value, editedMeta ?? stored?.meta ?? {});
+  const isEdited = input.isEdited || editedMeta !== null;
   const nextSeat = isCorrection ? undefined : findEmptySeat(state, round, seat + 1);
   const nextName = nextSeat === undefined ? null : state.players[nextSeat]?.displayName;
   const total = result.standings[seat]?.total ?? 0;
-  const newTotal = total - (storedPoints ?? 0) + (value ?? 0);
-  const totalChange = isEdited ? ` → ${formatNumber(newTotal)}` : '';
+  const newTotal = total - (stored?.points ?? 0) + (entry?.points ?? 0);
+  const totalChange = input.isEdited ? ` → ${formatNumber(newTotal)}` : '';
 
   /** Commits the input and then moves to `nextCell`, or closes if that is null. */
   function commitInput(nextCell: RoundCell | null): void {
-    if (isEdited && !commitChanges(createCellChanges(state, cell, value))) return;
+    if (isEdited && !commitChanges(createCellChanges(state, cell, entry))) return;
     if (!nextCell) return onClose();
     setCell(nextCell);
-    resetInput();
+    setEditedMeta(null);
+    input.resetInput();
   }
 
   function clearCell(): void {
@@ -73,7 +107,7 @@ export function RoundEntrySheet({ initialCell, onClose }: RoundEntrySheetProps):
   }
 
   function renderHeaderAction(): ReactNode {
-    if (storedPoints !== null) {
+    if (stored) {
       return <Button label="Delete" variant="plainDanger" size="small" onPress={clearCell} />;
     }
     if (!wasRoundInProgress || round !== initialCell.round) return null;
@@ -81,41 +115,51 @@ export function RoundEntrySheet({ initialCell, onClose }: RoundEntrySheetProps):
     return <Button label="New round" variant="secondary" size="small" onPress={startNewRound} />;
   }
 
-  const tabs = state.players.map((player) => {
-    const points = player.seat === seat ? value : findRoundEntry(state, player.seat, round)?.points;
-    return {
-      seat: player.seat,
-      name: player.displayName,
-      color: player.color,
-      valueText: typeof points === 'number' ? formatNumber(points) : NO_VALUE,
-    };
-  });
+  const tabs = state.players.map((player) => ({
+    seat: player.seat,
+    name: player.displayName,
+    color: player.color,
+    valueText: formatEntry(
+      player.seat === seat ? entry : findRoundEntry(state, player.seat, round),
+    ),
+  }));
 
   return (
-    <BottomSheet
-      title={`Round ${round}`}
-      headerAction={renderHeaderAction()}
-      onClose={onClose}
-      footer={
-        <ScoreKeypad onKeyPress={pressKey}>
-          <Button
-            label={nextName ? `${value === null ? 'Skip to' : 'Next:'} ${nextName}` : 'Done'}
-            trailingIcon={nextName ? ArrowRight : Check}
-            onPress={() => commitInput(nextSeat === undefined ? null : { round, seat: nextSeat })}
+    <>
+      <BottomSheet
+        title={`Round ${round}`}
+        headerAction={renderHeaderAction()}
+        onClose={requestClose}
+        footer={
+          <PointsPad input={input} cardKinds={cardKinds}>
+            <Button
+              label={nextName ? `${entry ? 'Next:' : 'Skip to'} ${nextName}` : 'Done'}
+              trailingIcon={nextName ? ArrowRight : Check}
+              onPress={() => commitInput(nextSeat === undefined ? null : { round, seat: nextSeat })}
+            />
+          </PointsPad>
+        }
+      >
+        <PlayerTabs
+          tabs={tabs}
+          selectedSeat={seat}
+          isOnSurface
+          onSelect={(selectedSeat) => commitInput({ round, seat: selectedSeat })}
+        />
+        <ExpressionDisplay
+          expression={entry && input.expression === '' ? '0' : input.expression}
+          caption={`${state.players[seat]?.displayName}: ${formatNumber(total)}${totalChange}`}
+        />
+        {describePhase && (
+          <SwitchRow
+            label="Phase completed"
+            description={describePhase(cell)}
+            isOn={entry?.meta.phaseDone === true}
+            onChange={(phaseDone) => setEditedMeta(phaseDone ? { phaseDone } : {})}
           />
-        </ScoreKeypad>
-      }
-    >
-      <PlayerTabs
-        tabs={tabs}
-        selectedSeat={seat}
-        isOnSurface
-        onSelect={(selectedSeat) => commitInput({ round, seat: selectedSeat })}
-      />
-      <ExpressionDisplay
-        expression={expression}
-        caption={`${state.players[seat]?.displayName}: ${formatNumber(total)}${totalChange}`}
-      />
-    </BottomSheet>
+        )}
+      </BottomSheet>
+      {discardDialog}
+    </>
   );
 }

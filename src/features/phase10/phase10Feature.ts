@@ -1,7 +1,43 @@
-import type { GameFeature } from '../../components/gameFeature';
+import type { GameFeature, StandingText } from '../../components/gameFeature';
+import { getCompletedPhaseCount, PHASE_COUNT } from '../../scoring/games/phase10/phases';
+import { getLastRound, getOpenRound } from '../../scoring/rounds';
+import { scoreGame } from '../../scoring/scoreGame';
+import { sortByRank } from '../../scoring/standings';
+import type { GameState, Standing } from '../../scoring/types';
+import { formatCount } from '../../ui/format';
+import { Phase10Analysis } from './Phase10Analysis';
+import { Phase10ScoreScreen } from './Phase10ScoreScreen';
+
+function describePhases(completedCount: number): string {
+  return completedCount === PHASE_COUNT ? 'all ten phases' : formatCount(completedCount, 'phase');
+}
+
+function describeStanding(state: GameState, { seat, total }: Standing): StandingText {
+  const completedCount = getCompletedPhaseCount(state, seat);
+  const detail = formatCount(total, 'point');
+  return {
+    score: `${completedCount}/${PHASE_COUNT}`,
+    detail,
+    leadPhrase: `with ${describePhases(completedCount)} and ${detail}`,
+  };
+}
+
+function describeWin(state: GameState): string {
+  const [winner, runnerUp] = sortByRank(scoreGame(state).standings);
+  if (!winner || !runnerUp) return '';
+  const completedCount = getCompletedPhaseCount(state, winner.seat);
+  const summary = `with ${describePhases(completedCount)} in ${formatCount(getLastRound(state), 'round')}`;
+  const isWonOnPoints =
+    runnerUp.rank !== 1 && getCompletedPhaseCount(state, runnerUp.seat) === completedCount;
+  if (!isWonOnPoints) return summary;
+  return `${summary}, and ${formatCount(runnerUp.total - winner.total, 'point')} fewer`;
+}
 
 export const phase10Feature: GameFeature = {
-  ScoreScreen: () => null,
-  endQuestion: 'Not built yet',
-  describeProgress: () => 'Not built yet',
+  ScoreScreen: Phase10ScoreScreen,
+  Analysis: Phase10Analysis,
+  endQuestion: 'Phase 10 completed — end game?',
+  describeProgress: (state) => `Round ${getOpenRound(state)}`,
+  describeStanding,
+  describeWin,
 };

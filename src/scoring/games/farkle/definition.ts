@@ -9,10 +9,9 @@ import {
   DEFAULT_FARKLE_ENTRY_THRESHOLD,
   DEFAULT_FARKLE_TARGET,
   FARKLE_ENTRY_THRESHOLDS,
-  FARKLE_POINT_STEP,
   FARKLE_TARGET_RANGE,
 } from './constants';
-import { type FarkleTurn, getFarkleProgress, getTurnIndex } from './turns';
+import { type FarkleTurn, getFarkleProgress, getTurnIndex, validateBankedPoints } from './turns';
 
 function scoreGame(state: GameState): GameResult {
   const { totals, isFinalRoundComplete } = getFarkleProgress(state);
@@ -50,8 +49,7 @@ function validateTurnPoints({ points, meta }: RoundEntry): Failure | null {
   if (meta.farkled) {
     return points === 0 ? null : { code: 'invalidPoints', message: 'A Farkle scores 0 points.' };
   }
-  if (points > 0 && points % FARKLE_POINT_STEP === 0) return null;
-  return { code: 'invalidPoints', message: 'A banked turn is 50 points or more, in steps of 50.' };
+  return validateBankedPoints(points);
 }
 
 function validateEntryOrder(state: GameState, change: RowChange): Failure | null {

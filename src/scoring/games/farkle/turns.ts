@@ -1,10 +1,15 @@
+import type { Failure } from '../../result';
 import { createRowUpsert } from '../../rowChanges';
 import type { GameState, RoundEntry, RowChange } from '../../types';
-import { DEFAULT_FARKLE_ENTRY_THRESHOLD, DEFAULT_FARKLE_TARGET } from './constants';
+import {
+  DEFAULT_FARKLE_ENTRY_THRESHOLD,
+  DEFAULT_FARKLE_TARGET,
+  FARKLE_POINT_STEP,
+} from './constants';
 
 export type FarkleTurnStatus = 'counted' | 'farkled' | 'belowThreshold' | 'afterFinalRound';
 
-type TurnKey = Pick<RoundEntry, 'seat' | 'round'>;
+export type TurnKey = Pick<RoundEntry, 'seat' | 'round'>;
 
 export interface FarkleTurn extends TurnKey {
   /** The stored points, which are added to the total only if `status` is `counted`. */
@@ -32,6 +37,19 @@ export function getFarkleEntryThreshold({ game }: GameState): number {
   return game.options.entryThreshold ?? DEFAULT_FARKLE_ENTRY_THRESHOLD;
 }
 
+export function getFarkleTarget({ game }: GameState): number {
+  return game.target ?? DEFAULT_FARKLE_TARGET;
+}
+
+export function validateBankedPoints(points: number): Failure | null {
+  if (points > 0 && points % FARKLE_POINT_STEP === 0) return null;
+  return { code: 'invalidPoints', message: 'A banked turn is 50 points or more, in steps of 50.' };
+}
+
+export function isSameTurn(first: TurnKey, second: TurnKey): boolean {
+  return first.seat === second.seat && first.round === second.round;
+}
+
 /** Returns the zero-based index of a turn in the order of play. */
 export function getTurnIndex(state: GameState, { seat, round }: TurnKey): number {
   return (round - 1) * state.players.length + seat;
@@ -41,7 +59,7 @@ export function getTurnIndex(state: GameState, { seat, round }: TurnKey): number
 export function getFarkleProgress(state: GameState): FarkleProgress {
   const playerCount = state.players.length;
   const entryThreshold = getFarkleEntryThreshold(state);
-  const target = state.game.target ?? DEFAULT_FARKLE_TARGET;
+  const target = getFarkleTarget(state);
   const entries = [...state.roundEntries].sort(
     (first, second) => getTurnIndex(state, first) - getTurnIndex(state, second),
   );
@@ -92,4 +110,19 @@ export function createFarkleTurnChanges(
       ? { seat, round, points: 0, meta: { farkled: true } }
       : { seat, round, points: outcome, meta: {} };
   return [createRowUpsert(state, 'roundEntries', entry)];
+}
+
+/** Returns the highest counted turn of `seat`, or null without one, and its number of Farkles. */
+export function summarizeTurns(
+  turns: FarkleTurn[],
+  seat: number,
+): { bestPoints: number | null; farkleCount: number } {
+  const ownTurns = turns.filter((turn) => turn.seat === seat);
+  const countedPoints = ownTurns.flatMap(({ status, points }) =>
+    status === 'counted' ? [points] : [],
+  );
+  return {
+    bestPoints: countedPoints.length > 0 ? Math.max(...countedPoints) : null,
+    farkleCount: ownTurns.filter(({ status }) => status === 'farkled').length,
+  };
 }

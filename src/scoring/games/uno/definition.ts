@@ -9,6 +9,8 @@ import {
 } from '../roundScoring';
 import { findUnoRoundEntry } from './roundWinner';
 
+export const DEFAULT_UNO_TARGET = 500;
+
 function validateWinners({ roundEntries }: GameState): Failure | null {
   const roundCount = new Set(roundEntries.map(({ round }) => round)).size;
   if (roundCount === roundEntries.length && roundEntries.every(({ meta }) => meta.unoWinner)) {
@@ -34,7 +36,13 @@ function buildScorecard(state: GameState): ScorecardRow[] {
 }
 
 export const unoDefinition: GameDefinition = {
-  defaultSetup: { type: 'uno', title: 'UNO', winMode: 'high', target: 500, options: {} },
+  defaultSetup: {
+    type: 'uno',
+    title: 'UNO',
+    winMode: 'high',
+    target: DEFAULT_UNO_TARGET,
+    options: {},
+  },
   minimumPlayerCount: 2,
   tables: ['roundEntries'],
   scoreGame: scoreTargetGame,

@@ -1,0 +1,75 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '../../components/players/Avatar';
+import { Medal } from '../../components/standings/Medal';
+import type { RankedPlayer } from '../../components/standings/rankedPlayers';
+import { getStandingLabel } from '../../components/standings/ScoreText';
+import { getPhaseRequirement, PHASE_COUNT } from '../../scoring/games/phase10/phases';
+import { CountingNumber } from '../../ui/CountingNumber';
+import { Card, Column, Row, useContentWidth } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { RADII, SPACING } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/ThemeProvider';
+import { PhaseTrack } from './PhaseTrack';
+
+const MIN_WIDTH_WITH_AVATAR = 330;
+const MAX_TOTAL_WIDTH = 84;
+
+interface PlayerPhaseCardProps extends RankedPlayer {
+  completedCount: number;
+  isDealer: boolean;
+}
+
+export const PlayerPhaseCard = memo(function PlayerPhaseCard({
+  completedCount,
+  isDealer,
+  ...player
+}: PlayerPhaseCardProps): ReactNode {
+  const styles = useStyles();
+  const hasAvatar = useContentWidth() >= MIN_WIDTH_WITH_AVATAR;
+  const { name, color, rank, total } = player;
+  const phase = completedCount + 1;
+  const phaseText = phase > PHASE_COUNT ? 'All ten phases' : `Phase ${phase}`;
+  const requirement = phase > PHASE_COUNT ? 'Done' : getPhaseRequirement(phase).text;
+  const label = getStandingLabel({ ...player, score: `${phaseText}: ${requirement}` });
+  return (
+    <Card accessible role="img" aria-label={isDealer ? `${label}, deals` : label}>
+      <Row style={styles.heading}>
+        <Medal rank={rank} />
+        {hasAvatar && <Avatar name={name} color={color} size={40} />}
+        <Column fill>
+          <Row>
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            {isDealer && (
+              <View style={styles.dealer}>
+                <Text variant="tiny">Deals</Text>
+              </View>
+            )}
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {`${phaseText} · `}
+            <Text variant="caption" weight="semibold">
+              {requirement}
+            </Text>
+          </Text>
+        </Column>
+        <CountingNumber value={total} variant="title" fitWidth={MAX_TOTAL_WIDTH} />
+      </Row>
+      <PhaseTrack completedCount={completedCount} color={color} />
+    </Card>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  heading: { gap: 10 },
+  name: { flexShrink: 1 },
+  dealer: {
+    paddingHorizontal: SPACING.sm - 2,
+    borderRadius: RADII.full,
+    borderWidth: 1.5,
+    borderColor: colors.text,
+  },
+}));
