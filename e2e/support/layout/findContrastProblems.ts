@@ -48,17 +48,22 @@ export function findContrastProblems({ texts }: ScreenContent): string[] {
     return point.x >= left && point.x <= right && point.y >= top && point.y <= bottom;
   }
 
+  /** Whether an ancestor of `element` that does not contain `other` clips it at `point`. */
+  function isClipped(element: Element, other: Element, point: DOMPoint): boolean {
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      if (parent.contains(other)) break;
+      const isClipping = getComputedStyle(parent).overflow !== 'visible';
+      if (isClipping && !containsPoint(parent, point)) return true;
+    }
+    return false;
+  }
+
   function isBehind(layer: Element, element: Element, point: DOMPoint): boolean {
     if (layer.contains(element)) return true;
     if (!(layer.compareDocumentPosition(element) & Node.DOCUMENT_POSITION_FOLLOWING)) return false;
     if (!containsPoint(layer, point)) return false;
-    // A scroll view clips its rows, so they are not behind the footer that follows it.
-    for (let parent = layer.parentElement; parent; parent = parent.parentElement) {
-      if (parent.contains(element)) break;
-      const isClipping = getComputedStyle(parent).overflow !== 'visible';
-      if (isClipping && !containsPoint(parent, point)) return false;
-    }
-    return true;
+    // A scroll view clips its rows, so they overlap neither its header nor its footer.
+    return !isClipped(layer, element, point) && !isClipped(element, layer, point);
   }
 
   const layers = [...document.querySelectorAll('*')]

@@ -12,13 +12,19 @@ export function useScoreAnnouncements(): void {
   useEffect(() => {
     const changedPlayers = rankedPlayers.filter((player) =>
       previousPlayers.current.some(
-        (previous) => previous.seat === player.seat && previous.total !== player.total,
+        (previous) =>
+          previous.seat === player.seat &&
+          (previous.total !== player.total || previous.score !== player.score),
       ),
     );
     previousPlayers.current = rankedPlayers;
     if (changedPlayers.length === 0) return;
     accessibility.announceText(
-      changedPlayers.map((player) => `${player.name}, ${formatScore(player)}`).join('. '),
+      changedPlayers
+        .map((player) =>
+          [player.name, formatScore(player), player.detail].filter(Boolean).join(', '),
+        )
+        .join('. '),
     );
   }, [accessibility, rankedPlayers]);
 }
