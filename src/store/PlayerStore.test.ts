@@ -44,3 +44,11 @@ it('keeps the color of a seat when another seat has the new color', async () => 
   stores.players.updatePlayer(raviId, { name: 'Ravi', color: '#5AB4FF' });
   expect(getState(stores, gameId).players[0].color).toBe('#FF7A66');
 });
+
+it('returns a failure when the existing names cannot be read', async () => {
+  const stores = await createTestStores();
+  stores.services.sqlite.failStatements(/^select/);
+  expect(stores.players.createPlayer({ name: 'Ravi', color: '#5AB4FF' })).toMatchObject({
+    failure: { code: 'writeFailed' },
+  });
+});

@@ -6,7 +6,7 @@ import {
 } from '../db/playerRepository';
 import type { Services } from '../platform/services';
 import { normalizeName, validatePlayerName } from '../scoring/playerName';
-import { createFailure, type Result } from '../scoring/result';
+import { createFailure, type Failure, type Result } from '../scoring/result';
 import type { Player } from '../scoring/types';
 import type { GameStore } from './GameStore';
 import type { Storage } from './Storage';
@@ -21,7 +21,7 @@ export class PlayerStore {
   ) {}
 
   createPlayer({ name, color }: PlayerFields): Result<Player> {
-    const failure = validatePlayerName(name, this.getOtherNames(null));
+    const failure = this.validateName(name, null);
     if (failure) return createFailure(failure);
     const player: Player = {
       id: this.services.ids.createId(),
@@ -37,7 +37,7 @@ export class PlayerStore {
   }
 
   updatePlayer(playerId: string, { name, color }: PlayerFields): Result {
-    const failure = validatePlayerName(name, this.getOtherNames(playerId));
+    const failure = this.validateName(name, playerId);
     if (failure) return createFailure(failure);
     const result = this.storage.runWrite((database) =>
       updatePlayerRows(database, playerId, { name: normalizeName(name), color }),
@@ -52,9 +52,10 @@ export class PlayerStore {
     return this.storage.runWrite((database) => markPlayerDeleted(database, playerId, deletedAt));
   }
 
-  private getOtherNames(playerId: string | null): string[] {
-    return selectPlayers(this.storage.database)
-      .filter((player) => player.id !== playerId)
-      .map((player) => player.name);
+  private validateName(name: string, playerId: string | null): Failure | null {
+    const players = this.storage.runRead(selectPlayers);
+    if (!players.ok) return players.failure;
+    const otherNames = players.value.filter(({ id }) => id !== playerId).map((other) => other.name);
+    return validatePlayerName(name, otherNames);
   }
 }

@@ -41,6 +41,16 @@ export class Storage {
     return createSuccess(value);
   }
 
+  /** For a read that a write depends on: if `query` throws, the write has failed. */
+  runRead<Value>(query: (database: Database) => Value): Result<Value> {
+    try {
+      return createSuccess(query(this.database));
+    } catch (error) {
+      this.errorReporter.reportError(error);
+      return createFailure(WRITE_FAILURE);
+    }
+  }
+
   private createSnapshot(): StorageSnapshot {
     return { runQuery: (query) => query(this.database) };
   }

@@ -27,13 +27,14 @@ export interface NewPlayerInput {
 }
 
 export function useNewPlayerInput(): NewPlayerInput {
-  const { players, storage } = useStores();
+  const { players } = useStores();
+  const usedColors = useQuery(selectPlayers).map(({ color }) => color);
   const [input, setInput] = useState({ name: '', error: null as string | null });
   return {
     ...input,
     setName: (name) => setInput({ name, error: null }),
     createPlayer() {
-      const color = getUnusedColor(selectPlayers(storage.database).map((player) => player.color));
+      const color = getUnusedColor(usedColors);
       const result = players.createPlayer({ name: input.name, color });
       setInput(result.ok ? { name: '', error: null } : { ...input, error: result.failure.message });
       return result.ok ? result.value : null;

@@ -2,7 +2,8 @@ import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import type { ReactNode } from 'react';
 
 import { GameProvider } from '../../components/GameContext';
-import { useOpenGame } from '../../store/StoresContext';
+import { useOpenGame, useStores } from '../../store/StoresContext';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
@@ -17,9 +18,13 @@ interface GameLoaderProps {
 /** Provides the game to `children`, or explains why it cannot be opened. */
 export function GameLoader({ gameId, isReadOnly, children }: GameLoaderProps): ReactNode {
   const game = useOpenGame(gameId);
+  const { games } = useStores();
   if (!game.ok) {
+    const retryButton = game.failure.code === 'gameUnreadable' && (
+      <Button label="Try again" flex={1} onPress={() => games.evictGames([gameId])} />
+    );
     return (
-      <Screen header={<Header title="Game" />}>
+      <Screen header={<Header title="Game" />} footer={retryButton}>
         <EmptyState
           icon={FileQuestionMark}
           title={game.failure.message}
