@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { sumValues } from '../../scoring/numbers';
 import type { CardColor, CardFace } from '../art/PlayingCard';
@@ -41,11 +42,12 @@ export function usePointsInput(storedValue: number | null, initialMode: InputMod
   const operator = hasCards && /^\d/.test(keypad.expression) ? '+' : '';
   const expression = cardTerm + operator + keypad.expression;
 
-  function pressKey(key: KeypadKey): void {
+  const pressKey = useLatestCallback((key: KeypadKey) => {
     if (key === 'backspace' && hasCards && (mode === 'cards' || keypad.expression === '')) {
       setCards((current) => current.slice(0, -1));
     } else keypad.pressKey(key);
-  }
+  });
+  const addCard = useLatestCallback((card: CardKind) => setCards((current) => [...current, card]));
 
   return {
     mode,
@@ -54,7 +56,7 @@ export function usePointsInput(storedValue: number | null, initialMode: InputMod
     value: evaluateExpression(expression),
     isEdited: hasCards || keypad.isEdited,
     setMode,
-    addCard: (card) => setCards((current) => [...current, card]),
+    addCard,
     pressKey,
     resetInput() {
       setCards([]);

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { CountingNumber } from '../../ui/CountingNumber';
@@ -16,14 +16,15 @@ const MAX_SPACIOUS_ROW_COUNT = 5;
 
 interface TargetStandingsProps {
   target: number;
-  /** Indexed by seat. A note follows the player's name. */
-  notes?: (string | undefined)[];
+  /** Follows the name of each player whose total is 0. */
+  zeroTotalNote?: string;
 }
 
 /** The players by rank, each with a bar toward `target`. It scrolls if its parent shrinks it. */
-export function TargetStandings({ target, notes }: TargetStandingsProps): ReactNode {
+export function TargetStandings({ target, zeroTotalNote }: TargetStandingsProps): ReactNode {
   const styles = useStyles();
-  const { rankedPlayers } = useGame();
+  // Deferred, so that the control that made an entry responds before the standings render.
+  const rankedPlayers = useDeferredValue(useGame().rankedPlayers);
   const isDense = rankedPlayers.length > MAX_SPACIOUS_ROW_COUNT;
   return (
     <View style={styles.card}>
@@ -38,7 +39,7 @@ export function TargetStandings({ target, notes }: TargetStandingsProps): ReactN
             {...player}
             // Without this, every player who has not scored would hold a medal.
             rank={player.total === 0 ? null : player.rank}
-            detail={notes?.[player.seat]}
+            detail={player.total === 0 ? zeroTotalNote : undefined}
             target={target}
           />
         ))}

@@ -1,5 +1,6 @@
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
 import { useGame } from '../../components/GameContext';
@@ -18,7 +19,6 @@ import { validateEntryOrder } from '../../scoring/validation';
 import { Button } from '../../ui/Button';
 import { formatNumber } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
-import { useIsShortScreen } from '../../ui/layout';
 import { useFeedback } from '../../ui/useFeedback';
 import { ChipPad } from './ChipPad';
 import { TurnCard } from './TurnCard';
@@ -27,7 +27,8 @@ import { TurnNotice } from './TurnNotice';
 import { describeChips, describeLastTurn, describeOutlook } from './turnTexts';
 import { useCurrentTurn } from './useCurrentTurn';
 
-const MAX_PLAYER_COUNT_WITH_LARGE_CARD = 5;
+/** A larger amount does not fit the button on a small phone. The turn card shows it. */
+const MAX_BANK_LABEL_POINTS = 9950;
 
 export function FarkleScoreScreen(): ReactNode {
   const { state, isReadOnly } = useGame();
@@ -39,20 +40,21 @@ export function FarkleScoreScreen(): ReactNode {
   // Each sheet keeps the turn that it opened for, even if another phone advances the game.
   const [editedTurn, setEditedTurn] = useState<TurnKey | null>(null);
   const [amountTurn, setAmountTurn] = useState<TurnKey | null>(null);
-  const isCompact = useIsShortScreen() || state.players.length > MAX_PLAYER_COUNT_WITH_LARGE_CARD;
 
   const target = getFarkleTarget(state);
   const thresholdText = formatNumber(getFarkleEntryThreshold(state));
   const player = isReadOnly || progress.isFinalRoundComplete ? undefined : state.players[turn.seat];
-  const notes = progress.hasMetEntryThreshold.map((isMet) =>
-    isMet ? undefined : `needs ${thresholdText}`,
-  );
 
-  function editTurn(cell: TurnKey): void {
+  const bankLabel = points > 0 ? `Bank ${formatNumber(points)}` : 'Bank';
+
+  const addCurrentChip = useLatestCallback((chip: number) => void addChip(turn, chip));
+  const removeLastChip = useLatestCallback(removeChip);
+  const openAmountSheet = useLatestCallback(() => setAmountTurn(turn));
+  const editTurn = useLatestCallback((cell: TurnKey) => {
     const failure = validateEntryOrder(state, createFarkleTurnChanges(state, cell, 'farkle'));
     if (failure) showError(failure.message);
     else setEditedTurn(cell);
-  }
+  });
 
   const footer = player && (
     <>
@@ -66,7 +68,8 @@ export function FarkleScoreScreen(): ReactNode {
         onPress={() => commitTurn(turn, 'farkle')}
       />
       <Button
-        label={points > 0 ? `Bank ${formatNumber(points)}` : 'Bank'}
+        label={points > MAX_BANK_LABEL_POINTS ? 'Bank' : bankLabel}
+        accessibleLabel={bankLabel}
         flex={3}
         isDisabled={points === 0}
         onPress={() => commitTurn(turn, points)}
@@ -86,20 +89,20 @@ export function FarkleScoreScreen(): ReactNode {
       )}
       {player ? (
         <>
-          <TargetStandings target={target} notes={notes} />
+          <TargetStandings target={target} zeroTotalNote={`needs ${thresholdText}`} />
           <TurnCard
             name={player.displayName}
             color={player.color}
             points={points}
-            caption={points > 0 ? describeChips(chips) : describeLastTurn(state, progress)}
+            caption={chips.length > 1 ? describeChips(chips) : describeLastTurn(state, progress)}
             outlook={describeOutlook(state, progress, points)}
-            isCompact={isCompact}
+            playerCount={state.players.length}
           />
           <ChipPad
             hasChips={points > 0}
-            onAddChip={(chip) => addChip(turn, chip)}
-            onPressOther={() => setAmountTurn(turn)}
-            onRemoveChip={removeChip}
+            onAddChip={addCurrentChip}
+            onPressOther={openAmountSheet}
+            onRemoveChip={removeLastChip}
           />
         </>
       ) : (

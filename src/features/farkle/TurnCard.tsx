@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../ui/format';
-import { Column, Row, useContentWidth } from '../../ui/layout';
+import { Column, Row, useContentWidth, useIsShortScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme';
 
 const MAX_TEXT_SCALE = 1.3;
+const MAX_PLAYER_COUNT_WITH_GIANT_POINTS = 5;
 
 interface TurnCardProps {
   name: string;
@@ -15,44 +16,51 @@ interface TurnCardProps {
   /** The chips of this turn, or the outcome of the previous one. */
   caption: string;
   outlook: string;
-  /** Puts the points beside the name, which leaves more height to the standings. */
-  isCompact: boolean;
+  /** More players leave the card less height. */
+  playerCount: number;
 }
 
+/** On a short screen the points are beside the name, which leaves more height to the standings. */
 export function TurnCard(props: TurnCardProps): ReactNode {
-  const { name, color, points, caption, outlook, isCompact } = props;
+  const { name, color, points, caption, outlook, playerCount } = props;
   const innerWidth = useContentWidth() - 2 * SPACING.lg;
+  const isShortScreen = useIsShortScreen();
+  const isGiant = !isShortScreen && playerCount <= MAX_PLAYER_COUNT_WITH_GIANT_POINTS;
   const pointsText = formatNumber(points);
 
   const title = (
-    <View style={styles.title}>
-      <Text variant="label" color="ink" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {`${name}’s turn`}
-      </Text>
-    </View>
+    <Text
+      variant="label"
+      color="ink"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={styles.text}
+    >
+      {`${name}’s turn`}
+    </Text>
   );
   const pointsNumber = (
     <Text
-      variant={isCompact ? 'display' : 'giant'}
+      variant={isGiant ? 'giant' : 'display'}
       color="ink"
-      fitWidth={isCompact ? innerWidth / 2 : innerWidth}
+      fitWidth={isShortScreen ? innerWidth * 0.45 : innerWidth}
     >
       {pointsText}
     </Text>
   );
   const captionText = (
     <Text
-      variant={isCompact ? 'caption' : 'body'}
+      variant={isShortScreen ? 'caption' : 'body'}
       color="ink"
-      align={isCompact ? undefined : 'center'}
+      align={isShortScreen ? undefined : 'center'}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={styles.caption}
+      style={styles.text}
     >
       {caption}
     </Text>
   );
   const outlookPill = (
-    <View style={[styles.outlook, isCompact ? styles.compactOutlook : styles.regularOutlook]}>
+    <View style={[styles.outlook, isShortScreen ? styles.shortOutlook : styles.tallOutlook]}>
       <Text variant="caption" weight="semibold" color="ink" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {outlook}
       </Text>
@@ -65,9 +73,9 @@ export function TurnCard(props: TurnCardProps): ReactNode {
       role="img"
       aria-live="polite"
       aria-label={`${name}’s turn, ${pointsText}, ${caption}, ${outlook}`}
-      style={[styles.card, !isCompact && styles.regularCard, { backgroundColor: color }]}
+      style={[styles.card, !isShortScreen && styles.tallCard, { backgroundColor: color }]}
     >
-      {isCompact ? (
+      {isShortScreen ? (
         <>
           <Row>
             <Column fill>
@@ -98,14 +106,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
   },
-  regularCard: { alignItems: 'center', paddingVertical: SPACING.md, borderRadius: RADII.sheet },
-  title: { maxWidth: '100%' },
-  caption: { maxWidth: '100%' },
+  tallCard: { alignItems: 'center', paddingVertical: SPACING.md, borderRadius: RADII.sheet },
+  text: { maxWidth: '100%' },
   outlook: { borderRadius: RADII.full, backgroundColor: 'rgba(255, 255, 255, 0.45)' },
-  regularOutlook: {
-    marginTop: SPACING.md,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+  tallOutlook: { marginTop: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: 4 },
+  shortOutlook: {
+    alignSelf: 'flex-start',
+    marginVertical: 2,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
   },
-  compactOutlook: { alignSelf: 'flex-start', paddingHorizontal: SPACING.sm, paddingVertical: 2 },
 });

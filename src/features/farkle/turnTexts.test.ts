@@ -5,12 +5,12 @@ import { describeChips, describeOutlook } from './turnTexts';
 it.each([
   { rounds: [], points: 0, expected: '500 to get on' },
   { rounds: [], points: 450, expected: '50 more to get on' },
-  { rounds: [], points: 500, expected: 'Bank for 500' },
+  { rounds: [], points: 500, expected: 'New total 500' },
   { rounds: [[600, 500]], points: 0, expected: 'Total 600' },
-  { rounds: [[600, 500]], points: 50, expected: 'Bank for 650' },
+  { rounds: [[600, 500]], points: 50, expected: 'New total 650' },
   { rounds: [[9000, 10_000]], points: 950, expected: '50 behind' },
   { rounds: [[9000, 10_000]], points: 1000, expected: 'Bank to tie' },
-  { rounds: [[9000, 10_000]], points: 1050, expected: 'Bank to take the lead' },
+  { rounds: [[9000, 10_000]], points: 1050, expected: 'Bank to lead' },
 ])('describes $points points after $rounds as "$expected"', ({ rounds, points, expected }) => {
   const state = createGameState({ type: 'farkle', roundEntries: createRoundEntries(rounds) });
   expect(describeOutlook(state, getFarkleProgress(state), points)).toBe(expected);

@@ -32,10 +32,10 @@ export function describeOutlook(
   if (finalRound) {
     const deficit = finalRound.scoreToBeat - total;
     if (deficit > 0) return `${formatNumber(deficit)} behind`;
-    return deficit === 0 ? 'Bank to tie' : 'Bank to take the lead';
+    return deficit === 0 ? 'Bank to tie' : 'Bank to lead';
   }
   if (!hasMetEntryThreshold[nextSeat] && shortfall > 0) {
     return `${formatNumber(shortfall)}${points > 0 ? ' more' : ''} to get on`;
   }
-  return `${points > 0 ? 'Bank for' : 'Total'} ${formatNumber(total)}`;
+  return `${points > 0 ? 'New total' : 'Total'} ${formatNumber(total)}`;
 }

@@ -67,7 +67,7 @@ it('decides a shared last phase by the lowest total, after the whole round', asy
   togglePhase();
   tap('Done');
   tap('End game');
-  expect(screen.getByText('with all ten phases in 10 rounds, and 45 points fewer')).toBeVisible();
+  expect(screen.getByText('by 45 points, with all ten phases')).toBeVisible();
 });
 
 it('keeps the input with its player when another phone enters the next one', async () => {

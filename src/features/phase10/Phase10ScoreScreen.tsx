@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Table2 from 'lucide-react-native/icons/table-2';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import type { CardKind } from '../../components/cards/usePointsInput';
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
@@ -32,7 +32,10 @@ const CARD_KINDS: CardKind[] = [
 ];
 
 export function Phase10ScoreScreen(): ReactNode {
-  const { state, rankedPlayers, isReadOnly } = useGame();
+  const game = useGame();
+  const { state, isReadOnly } = game;
+  // Deferred, so that the keypad above the cards responds before the cards render.
+  const shownGame = useDeferredValue(game);
   const [entryCell, setEntryCell] = useState<RoundCell | null>(null);
   const [sheet, setSheet] = useState<'guide' | 'rounds' | null>(null);
 
@@ -67,11 +70,11 @@ export function Phase10ScoreScreen(): ReactNode {
         </>
       }
     >
-      {rankedPlayers.map((player) => (
+      {shownGame.rankedPlayers.map((player) => (
         <PlayerPhaseCard
           key={player.seat}
           {...player}
-          completedCount={getCompletedPhaseCount(state, player.seat)}
+          completedCount={getCompletedPhaseCount(shownGame.state, player.seat)}
           isDealer={player.seat === dealer?.seat}
         />
       ))}

@@ -26,11 +26,12 @@ function describeWin(state: GameState): string {
   const [winner, runnerUp] = sortByRank(scoreGame(state).standings);
   if (!winner || !runnerUp) return '';
   const completedCount = getCompletedPhaseCount(state, winner.seat);
-  const summary = `with ${describePhases(completedCount)} in ${formatCount(getLastRound(state), 'round')}`;
+  const phases = `with ${describePhases(completedCount)}`;
   const isWonOnPoints =
     runnerUp.rank !== 1 && getCompletedPhaseCount(state, runnerUp.seat) === completedCount;
-  if (!isWonOnPoints) return summary;
-  return `${summary}, and ${formatCount(runnerUp.total - winner.total, 'point')} fewer`;
+  return isWonOnPoints
+    ? `by ${formatCount(runnerUp.total - winner.total, 'point')}, ${phases}`
+    : `${phases} in ${formatCount(getLastRound(state), 'round')}`;
 }
 
 export const phase10Feature: GameFeature = {

@@ -60,8 +60,8 @@ export function UnoRoundSheet({ selection, onClose }: UnoRoundSheetProps): React
   }
 
   function getCaption(): string {
-    if (winnerSeat === null) return 'Pick the winner above';
-    if (points !== null) return `for ${state.players[winnerSeat]?.displayName}`;
+    if (winnerSeat === null) return 'Who went out? Pick them above';
+    if (points !== null) return `points for ${state.players[winnerSeat]?.displayName}`;
     return input.mode === 'cards'
       ? 'Tap each card in the other hands'
       : 'Type the points in the other hands';
@@ -71,7 +71,6 @@ export function UnoRoundSheet({ selection, onClose }: UnoRoundSheetProps): React
     <>
       <BottomSheet
         title={`Round ${round}`}
-        subtitle="Who went out?"
         headerAction={
           initialEntry &&
           stored && (

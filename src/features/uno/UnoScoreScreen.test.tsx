@@ -33,8 +33,8 @@ it('moves the points when the winner of a saved round is changed', async () => {
 });
 
 it('refuses negative points in a new round', async () => {
-  await renderUno();
-  tap('Mia, round 1, empty');
+  await renderUno(RAVI_WIN);
+  tap('Mia, round 2, empty');
   tap('Type points');
   pressKeys('-5');
   tap('Save');
@@ -69,7 +69,8 @@ it('asks to end when the target is lowered to a total', async () => {
 
 it('offers a new round for the input when another phone saves the open one', async () => {
   const { receiveEntry } = await renderUno();
-  tap('Mia, round 1, empty');
+  tap('Score round 1');
+  tap(/^Mia/, 'tab');
   tap(/^Skip/);
   receiveEntry(RAVI_WIN);
   expect(screen.getByText('Another phone gave this round to Ravi, with 120.')).toBeVisible();

@@ -7,12 +7,14 @@ import { useGame } from '../../components/GameContext';
 import { NumberEntrySheet } from '../../components/keypad/NumberEntrySheet';
 import { ChartButton } from '../../components/rounds/ChartButton';
 import { StandingsWithTable } from '../../components/rounds/StandingsWithTable';
+import { TargetStandings } from '../../components/standings/TargetStandings';
 import { DEFAULT_UNO_TARGET } from '../../scoring/games/uno/definition';
 import { getDealerSeat, getOpenRound } from '../../scoring/rounds';
 import { useStores } from '../../store/StoresContext';
 import { Button } from '../../ui/Button';
 import { formatNumber } from '../../ui/format';
 import { useFeedback } from '../../ui/useFeedback';
+import { FirstRoundPrompt } from './FirstRoundPrompt';
 import { UnoRoundSheet, type UnoRoundSelection } from './UnoRoundSheet';
 
 export function UnoScoreScreen(): ReactNode {
@@ -49,11 +51,18 @@ export function UnoScoreScreen(): ReactNode {
         </>
       }
     >
-      <StandingsWithTable
-        target={target}
-        dealerSeat={isReadOnly ? undefined : dealerSeat}
-        onPressCell={setSelection}
-      />
+      {!isReadOnly && state.roundEntries.length === 0 ? (
+        <>
+          <TargetStandings target={target} />
+          <FirstRoundPrompt />
+        </>
+      ) : (
+        <StandingsWithTable
+          target={target}
+          dealerSeat={isReadOnly ? undefined : dealerSeat}
+          onPressCell={setSelection}
+        />
+      )}
       {selection && <UnoRoundSheet selection={selection} onClose={() => setSelection(null)} />}
       {isEditingTarget && (
         <NumberEntrySheet
