@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { buildScorecard, type ScorecardRow } from '../scoring/scorecard';
 import { formatNumber, NO_VALUE } from '../ui/format';
@@ -12,8 +12,14 @@ import { Avatar } from './players/Avatar';
 const LABEL_CHARACTER_WIDTH = 6.4;
 const MIN_NAMED_COLUMN_WIDTH = 44;
 
-/** Every row of the game, fitted to `width` without scrolling. */
-export function ScorecardTable({ width }: { width: number }): ReactNode {
+interface ScorecardTableProps {
+  width: number;
+  /** When given, the rows scroll between the pinned names and totals. */
+  maxHeight?: number;
+}
+
+/** Every row of the game, fitted to `width`. */
+export function ScorecardTable({ width, maxHeight }: ScorecardTableProps): ReactNode {
   const styles = useStyles();
   const { state, rankedPlayers } = useGame();
   const rows = buildScorecard(state);
@@ -22,8 +28,34 @@ export function ScorecardTable({ width }: { width: number }): ReactNode {
   const columnWidth = (width - 2 * SPACING.sm - labelWidth) / state.players.length;
   const leaderSeats = rankedPlayers.filter(({ rank }) => rank === 1).map(({ seat }) => seat);
 
+  function renderRow(row: ScorecardRow): ReactNode {
+    return (
+      <View key={row.label} style={[styles.row, styles[row.kind]]}>
+        <Text
+          variant="tiny"
+          color={row.kind === 'entry' ? 'textMuted' : 'text'}
+          allowFontScaling={false}
+          style={[styles.label, { width: labelWidth }]}
+        >
+          {row.label}
+        </Text>
+        {row.cells.map((cell, seat) => (
+          <Cell
+            key={seat}
+            {...cell}
+            kind={row.kind}
+            width={columnWidth}
+            label={`${state.players[seat]?.displayName}, ${row.label}`}
+            isLeading={row.kind === 'total' && leaderSeats.includes(seat)}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  const bodyRows = rows.filter(({ kind }) => kind !== 'total').map(renderRow);
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, { maxHeight }]}>
       <View style={[styles.header, { paddingLeft: labelWidth }]}>
         {state.players.map(({ seat, displayName, color }) => (
           <View key={seat} style={[styles.cell, { width: columnWidth }]}>
@@ -36,28 +68,14 @@ export function ScorecardTable({ width }: { width: number }): ReactNode {
           </View>
         ))}
       </View>
-      {rows.map((row) => (
-        <View key={row.label} style={[styles.row, styles[row.kind]]}>
-          <Text
-            variant="tiny"
-            color={row.kind === 'entry' ? 'textMuted' : 'text'}
-            allowFontScaling={false}
-            style={[styles.label, { width: labelWidth }]}
-          >
-            {row.label}
-          </Text>
-          {row.cells.map((cell, seat) => (
-            <Cell
-              key={seat}
-              {...cell}
-              kind={row.kind}
-              width={columnWidth}
-              label={`${state.players[seat]?.displayName}, ${row.label}`}
-              isLeading={row.kind === 'total' && leaderSeats.includes(seat)}
-            />
-          ))}
-        </View>
-      ))}
+      {maxHeight === undefined ? (
+        bodyRows
+      ) : (
+        <ScrollView nestedScrollEnabled persistentScrollbar alwaysBounceVertical={false}>
+          {bodyRows}
+        </ScrollView>
+      )}
+      {rows.filter(({ kind }) => kind === 'total').map(renderRow)}
     </View>
   );
 }

@@ -1,19 +1,26 @@
+import Crown from 'lucide-react-native/icons/crown';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Row, useContentWidth, useIsShortScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme';
+import { GOLD, INK, MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
 
 const MAX_TABS_PER_ROW = 4;
+const BORDER_WIDTH = 2;
+const NOTE_WIDTH = 22;
 
 export interface PlayerTab {
   seat: number;
   name: string;
   color: string;
   valueText: string;
+  /** A short annotation after the value, such as "+12". */
+  note?: string;
+  isLeading?: boolean;
+  hasTurn?: boolean;
 }
 
 interface PlayerTabsProps {
@@ -61,12 +68,15 @@ interface TabProps extends PlayerTab, Pick<PlayerTabsProps, 'isOnSurface' | 'onS
 
 const Tab = memo(function Tab(props: TabProps): ReactNode {
   const { seat, name, color, valueText, width, isCompact, isOnSurface, isSelected } = props;
+  const { note, isLeading, hasTurn } = props;
   const styles = useStyles();
   const textColor = isSelected ? 'ink' : 'text';
   return (
     <Touchable
       role="tab"
-      label={`${name}, ${valueText}`}
+      label={[name, valueText, isLeading && 'leading', hasTurn && 'to play']
+        .filter(Boolean)
+        .join(', ')}
       isSelected={isSelected}
       onPress={() => props.onSelect(seat)}
       style={[
@@ -74,6 +84,7 @@ const Tab = memo(function Tab(props: TabProps): ReactNode {
         isCompact && styles.compact,
         isOnSurface && styles.onSurface,
         isSelected && { backgroundColor: color },
+        hasTurn && { borderColor: color },
         { width },
       ]}
     >
@@ -90,14 +101,26 @@ const Tab = memo(function Tab(props: TabProps): ReactNode {
           {name}
         </Text>
       </Row>
-      <Text
-        variant={isCompact ? 'label' : 'heading'}
-        weight="bold"
-        color={textColor}
-        fitWidth={width - SPACING.sm}
-      >
-        {valueText}
-      </Text>
+      <View style={styles.valueRow}>
+        <Text
+          variant={isCompact ? 'label' : 'heading'}
+          weight="bold"
+          color={textColor}
+          fitWidth={width - SPACING.sm - (note === undefined ? 0 : NOTE_WIDTH)}
+        >
+          {valueText}
+        </Text>
+        {note !== undefined && (
+          <Text variant="tiny" color={isSelected ? 'ink' : 'textMuted'} allowFontScaling={false}>
+            {note}
+          </Text>
+        )}
+      </View>
+      {isLeading && (
+        <View style={styles.crown}>
+          <Crown size={11} color={INK} fill={INK} />
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -108,13 +131,26 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.sm - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: 'transparent',
     borderRadius: RADII.control,
     backgroundColor: colors.surface,
   },
-  compact: { paddingVertical: SPACING.xs },
+  compact: { paddingVertical: SPACING.xs - BORDER_WIDTH },
   onSurface: { backgroundColor: colors.surfaceMuted },
-  nameRow: { maxWidth: '100%', paddingHorizontal: 6 },
+  nameRow: { maxWidth: '100%', paddingHorizontal: SPACING.xs },
   name: { flexShrink: 1 },
+  valueRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  crown: {
+    position: 'absolute',
+    top: -9,
+    right: -7,
+    padding: 3,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.background,
+    borderRadius: RADII.full,
+    backgroundColor: GOLD,
+  },
   dot: { width: 8, height: 8, borderRadius: RADII.full },
 }));

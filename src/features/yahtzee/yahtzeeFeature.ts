@@ -1,7 +1,11 @@
 import type { GameFeature } from '../../components/gameFeature';
+import { describeProgress } from './describeTurn';
+import { YahtzeeAnalysis } from './YahtzeeAnalysis';
+import { YahtzeeScoreScreen } from './YahtzeeScoreScreen';
 
 export const yahtzeeFeature: GameFeature = {
-  ScoreScreen: () => null,
-  endQuestion: 'Not built yet',
-  describeProgress: () => 'Not built yet',
+  ScoreScreen: YahtzeeScoreScreen,
+  Analysis: YahtzeeAnalysis,
+  endQuestion: 'All boxes filled — end game?',
+  describeProgress,
 };

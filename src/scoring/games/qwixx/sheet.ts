@@ -16,6 +16,8 @@ import { getQwixxRowPoints, QWIXX_MARKS_TO_LOCK, QWIXX_PENALTY_POINTS, QWIXX_ROW
  */
 export type QwixxNumberStatus = 'open' | 'marked' | 'skipped' | 'needsFiveMarks' | 'closed';
 
+export type QwixxPosition = Omit<QwixxMark, 'locked'>;
+
 export interface QwixxRow {
   color: QwixxColor;
   /** In left-to-right order. */
@@ -76,11 +78,16 @@ export function getQwixxSheet(state: GameState, seat: number): QwixxSheet {
 /** Returns the changes that toggle one number. The lock control toggles the row's `lastNumber`. */
 export function createQwixxToggleChanges(
   state: GameState,
-  { seat, row, number }: Omit<QwixxMark, 'locked'>,
+  { seat, row, number }: QwixxPosition,
 ): RowChange[] {
   const locked = number === QWIXX_ROWS[row].lastNumber;
   const upsert = createRowUpsert(state, 'qwixxMarks', { seat, row, number, locked });
   return [upsert.before === null ? upsert : createRowDeletion('qwixxMarks', upsert.before)];
+}
+
+/** Returns the changes that mark one number, or none if it is already marked. */
+export function createQwixxMarkChanges(state: GameState, position: QwixxPosition): RowChange[] {
+  return createQwixxToggleChanges(state, position).filter(({ after }) => after !== null);
 }
 
 export function createQwixxPenaltyChanges(

@@ -30,6 +30,12 @@ function defineUpperBox(label: string, face: number): BoxDefinition {
   return { label, rule: `${face} for each ${face} rolled, up to ${face * 5}`, legalValues };
 }
 
+/** Returns the die face that an upper box counts, or null for a lower box. */
+export function getBoxFace(box: YahtzeeBoxName): number | null {
+  const index = UPPER_BOX_NAMES.indexOf(box);
+  return index === -1 ? null : index + 1;
+}
+
 function defineOfAKindBox(label: string): BoxDefinition {
   return { label, rule: 'the sum of the dice (5 to 30), or 0', legalValues: [0, ...DICE_SUMS] };
 }

@@ -81,10 +81,10 @@ export function createYahtzeeBoxChanges(
   box: YahtzeeBoxName,
   value: number | null,
 ): RowChange[] {
-  if (value !== null) return [createRowUpsert(state, 'yahtzeeBoxes', { seat, box, value })];
-  return state.yahtzeeBoxes
-    .filter((row) => row.seat === seat && row.box === box)
-    .map((row) => createRowDeletion('yahtzeeBoxes', row));
+  const stored = state.yahtzeeBoxes.find((row) => row.seat === seat && row.box === box);
+  if (value === null) return stored ? [createRowDeletion('yahtzeeBoxes', stored)] : [];
+  if (value === stored?.value) return [];
+  return [createRowUpsert(state, 'yahtzeeBoxes', { seat, box, value })];
 }
 
 export function createYahtzeeBonusChanges(

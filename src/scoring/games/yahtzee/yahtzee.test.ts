@@ -70,6 +70,10 @@ describe('Yahtzee sheet', () => {
     ).toEqual([]);
   });
 
+  it('creates no change for the value that a box already holds', () => {
+    expect(createYahtzeeBoxChanges(createGame([{ twos: 6 }]), 0, 'twos', 6)).toEqual([]);
+  });
+
   it('lists subtotals and bonuses in the scorecard', () => {
     const rows = buildScorecard(createGame([{ ...UPPER_63, yahtzee: 50 }], 1));
     expect(

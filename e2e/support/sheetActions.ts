@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+
+import { addPlayers, getControl, tapButtons } from './actions';
+import { tap } from './tap';
+
+/** Starts a game from Home with new players. */
+export async function startGame(page: Page, gameName: string, names: string[]): Promise<void> {
+  await tapButtons(page, new RegExp(`^${gameName}`));
+  await addPlayers(page, names);
+  await tapButtons(page, 'Start');
+}
+
+export async function selectPlayer(page: Page, name: string): Promise<void> {
+  await tap(getControl(page, new RegExp(`^${name},`), 'tab'));
+}
+
+/** Enters `value` in the selected player's Yahtzee box with the label `box`. */
+export async function enterBox(page: Page, box: string, value: number): Promise<void> {
+  await tapButtons(page, new RegExp(`^${box}, (empty|\\d+)$`));
+  await tap(getControl(page, String(value), 'radio'));
+}
+
+/** Taps cells of the selected player's Qwixx row with the label `row`. */
+export async function tapRowCells(
+  page: Page,
+  row: string,
+  cells: (number | 'lock')[],
+): Promise<void> {
+  for (const cell of cells) {
+    await tap(getControl(page, new RegExp(`^${row} ${cell}(,|$)`), 'checkbox'));
+  }
+}

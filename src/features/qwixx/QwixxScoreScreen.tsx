@@ -1,0 +1,72 @@
+import { useState, type ReactNode } from 'react';
+
+import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
+import { useCommitChanges, useGame } from '../../components/GameContext';
+import { PlayerSheetLayout } from '../../components/sheets/PlayerSheetLayout';
+import { useSelectedSeat } from '../../components/sheets/useSelectedSeat';
+import {
+  createQwixxMarkChanges,
+  createQwixxPenaltyChanges,
+  createQwixxToggleChanges,
+  getQwixxRow,
+  getQwixxSheet,
+} from '../../scoring/games/qwixx/sheet';
+import type { QwixxColor } from '../../scoring/types';
+import { useStableCallback } from '../../ui/useStableCallback';
+import { ColorRow } from './ColorRow';
+import { ConfirmMarkDialog, type PendingMark } from './ConfirmMarkDialog';
+import { describeLocks } from './describeLocks';
+import { PenaltyCounter } from './PenaltyCounter';
+
+export function QwixxScoreScreen(): ReactNode {
+  const { state, isReadOnly } = useGame();
+  const commitChanges = useCommitChanges();
+  const { seat, selectSeat, selectChangedSeat } = useSelectedSeat(0);
+  const [pendingMark, setPendingMark] = useState<PendingMark | null>(null);
+  const sheet = getQwixxSheet(state, seat);
+
+  const toggleNumber = useStableCallback((row: QwixxColor, number: number) => {
+    const position = { seat, row, number };
+    const { cells } = getQwixxRow(state, seat, row);
+    const status = cells.find((cell) => cell.number === number)?.status;
+    if (status === 'skipped' || status === 'closed') setPendingMark({ position, reason: status });
+    else commitChanges(createQwixxToggleChanges(state, position));
+  });
+
+  const commitPenaltyCount = useStableCallback((count: number) => {
+    commitChanges(createQwixxPenaltyChanges(state, seat, count));
+  });
+
+  // Not a toggle: another phone can mark the number while the dialog is open.
+  function confirmMark({ position }: PendingMark): void {
+    if (commitChanges(createQwixxMarkChanges(state, position))) setPendingMark(null);
+  }
+
+  return (
+    <ScoreScreenFrame
+      subtitle={describeLocks(state)}
+      isScrollable={false}
+      isEntryOpen={pendingMark !== null}
+      onReverted={selectChangedSeat}
+    >
+      <PlayerSheetLayout selectedSeat={seat} onSelectSeat={selectSeat}>
+        {sheet.rows.map((row) => (
+          <ColorRow key={row.color} {...row} onPressNumber={isReadOnly ? null : toggleNumber} />
+        ))}
+        <PenaltyCounter
+          count={sheet.penaltyCount}
+          points={sheet.penaltyPoints}
+          onChange={isReadOnly ? null : commitPenaltyCount}
+        />
+      </PlayerSheetLayout>
+      {pendingMark && !isReadOnly && (
+        <ConfirmMarkDialog
+          mark={pendingMark}
+          playerName={state.players[pendingMark.position.seat]?.displayName ?? ''}
+          onConfirm={() => confirmMark(pendingMark)}
+          onCancel={() => setPendingMark(null)}
+        />
+      )}
+    </ScoreScreenFrame>
+  );
+}
