@@ -120,7 +120,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   name: { maxWidth: '100%', paddingHorizontal: 2 },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 26 },
   entry: { borderTopWidth: 1, borderColor: colors.background },
-  subtotal: { borderRadius: RADII.small, backgroundColor: colors.background },
+  subtotal: {
+    minHeight: 24,
+    marginVertical: 1,
+    borderRadius: RADII.small,
+    backgroundColor: colors.background,
+  },
   total: {
     minHeight: 38,
     marginTop: SPACING.xs,

@@ -144,7 +144,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   valueRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   crown: {
     position: 'absolute',
-    top: -9,
+    top: -11,
     right: -7,
     padding: 3,
     borderWidth: BORDER_WIDTH,

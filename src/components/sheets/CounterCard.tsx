@@ -54,5 +54,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: SPACING.xs,
     borderRadius: RADII.control + 2,
   },
-  onSurface: { paddingVertical: 0, paddingLeft: 0, paddingRight: 0 },
+  onSurface: { paddingTop: SPACING.sm, paddingBottom: 0, paddingLeft: 0, paddingRight: 0 },
 }));

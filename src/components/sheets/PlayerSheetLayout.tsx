@@ -41,6 +41,7 @@ export function PlayerSheetLayout({
     <>
       <PlayerTabs tabs={tabs} selectedSeat={selectedSeat} onSelect={onSelectSeat} />
       <ScrollView
+        persistentScrollbar
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.sheet, isShortScreen && styles.compact]}
       >

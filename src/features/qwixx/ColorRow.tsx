@@ -70,15 +70,22 @@ function RowScore({ color, points, lockText, isStacked }: RowScoreProps): ReactN
         .join(', ')}
       style={isStacked ? styles.scoreAbove : styles.scoreBeside}
     >
-      <Text {...textProps} variant={isStacked ? 'label' : 'heading'} weight="bold">
-        {points}
-      </Text>
+      {!isStacked && (
+        <Text {...textProps} variant="heading">
+          {points}
+        </Text>
+      )}
       <Text {...textProps} variant="caption" weight="semibold">
         {label}
       </Text>
       {lockText !== null && (
         <Text variant="tiny" color="white" allowFontScaling={false} style={styles.lockText}>
           {lockText}
+        </Text>
+      )}
+      {isStacked && (
+        <Text {...textProps} weight="bold" align="right" style={styles.points}>
+          {formatCount(points, 'point')}
         </Text>
       )}
     </View>
@@ -98,8 +105,9 @@ const styles = StyleSheet.create({
     gap: SPACING.xs + 2,
     paddingHorizontal: SPACING.sm,
   },
+  points: { flex: 1 },
   lockText: {
-    marginVertical: 2,
+    marginTop: 2,
     paddingHorizontal: 5,
     paddingVertical: 1,
     borderRadius: RADII.small,

@@ -7,6 +7,7 @@ import { createRange } from '../../scoring/numbers';
 import { formatNumber } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, RADII } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
@@ -23,8 +24,7 @@ interface PenaltyCounterProps {
 export const PenaltyCounter = memo(function PenaltyCounter(props: PenaltyCounterProps): ReactNode {
   const { count, points, onChange } = props;
   const styles = useStyles();
-  const caption =
-    count === 0 ? `${formatNumber(-QWIXX_PENALTY_POINTS)} each` : `${formatNumber(points)} points`;
+  const caption = count === 0 ? 'None' : `${formatNumber(points)} points`;
   return (
     <CounterCard title="Penalties" caption={caption}>
       <Row gap="xs">
@@ -40,7 +40,18 @@ export const PenaltyCounter = memo(function PenaltyCounter(props: PenaltyCounter
               onPress={() => onChange?.(isMarked ? number - 1 : number)}
               style={[styles.box, isMarked && styles.marked]}
             >
-              {isMarked && <Icon icon={X} color="onAccent" size={24} />}
+              {isMarked ? (
+                <Icon icon={X} color="onAccent" size={24} />
+              ) : (
+                <Text
+                  variant="caption"
+                  weight="semibold"
+                  color="textMuted"
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {formatNumber(-QWIXX_PENALTY_POINTS)}
+                </Text>
+              )}
             </Touchable>
           );
         })}
@@ -55,10 +66,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
     borderRadius: RADII.control,
     backgroundColor: colors.surfaceMuted,
   },
-  marked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  marked: { backgroundColor: colors.accent },
 }));

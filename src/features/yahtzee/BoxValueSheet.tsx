@@ -33,7 +33,7 @@ export function BoxValueSheet({
       onClose={onClose}
       headerAction={
         storedValue !== undefined && (
-          <Button label="Clear" variant="plainDanger" size="small" onPress={() => onSelect(null)} />
+          <Button label="Clear" variant="secondary" size="small" onPress={() => onSelect(null)} />
         )
       }
     >
