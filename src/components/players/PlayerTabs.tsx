@@ -1,6 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Row, useContentWidth, useIsShortScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -39,6 +40,7 @@ export function PlayerTabs({
   onSelect,
 }: PlayerTabsProps): ReactNode {
   const styles = useStyles();
+  const selectSeat = useLatestCallback(onSelect);
   const rowCount = Math.ceil(tabs.length / MAX_TABS_PER_ROW);
   const columnCount = Math.ceil(tabs.length / rowCount);
   const width = Math.floor((useContentWidth() - SPACING.sm * (columnCount - 1)) / columnCount);
@@ -53,7 +55,7 @@ export function PlayerTabs({
           isCompact={isCompact}
           isOnSurface={isOnSurface}
           isSelected={tab.seat === selectedSeat}
-          onSelect={onSelect}
+          onSelect={selectSeat}
         />
       ))}
     </View>

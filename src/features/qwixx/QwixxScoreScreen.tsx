@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
 import { useCommitChanges, useGame } from '../../components/GameContext';
@@ -12,7 +13,6 @@ import {
   getQwixxSheet,
 } from '../../scoring/games/qwixx/sheet';
 import type { QwixxColor } from '../../scoring/types';
-import { useStableCallback } from '../../ui/useStableCallback';
 import { ColorRow } from './ColorRow';
 import { ConfirmMarkDialog, type PendingMark } from './ConfirmMarkDialog';
 import { describeLocks } from './describeLocks';
@@ -25,7 +25,7 @@ export function QwixxScoreScreen(): ReactNode {
   const [pendingMark, setPendingMark] = useState<PendingMark | null>(null);
   const sheet = getQwixxSheet(state, seat);
 
-  const toggleNumber = useStableCallback((row: QwixxColor, number: number) => {
+  const toggleNumber = useLatestCallback((row: QwixxColor, number: number) => {
     const position = { seat, row, number };
     const { cells } = getQwixxRow(state, seat, row);
     const status = cells.find((cell) => cell.number === number)?.status;
@@ -33,7 +33,7 @@ export function QwixxScoreScreen(): ReactNode {
     else commitChanges(createQwixxToggleChanges(state, position));
   });
 
-  const commitPenaltyCount = useStableCallback((count: number) => {
+  const commitPenaltyCount = useLatestCallback((count: number) => {
     commitChanges(createQwixxPenaltyChanges(state, seat, count));
   });
 

@@ -1,5 +1,6 @@
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
 import { useCommitChanges, useGame } from '../../components/GameContext';
@@ -15,7 +16,6 @@ import { applyRowChanges } from '../../scoring/rowChanges';
 import type { RowChange, YahtzeeBox, YahtzeeBoxName } from '../../scoring/types';
 import { IconButton } from '../../ui/IconButton';
 import { useContentWidth } from '../../ui/layout';
-import { useStableCallback } from '../../ui/useStableCallback';
 import { AllPlayersSheet } from './AllPlayersSheet';
 import { BonusCounter } from './BonusCounter';
 import { BoxGrid } from './BoxGrid';
@@ -47,7 +47,7 @@ export function YahtzeeScoreScreen(): ReactNode {
     selectSeat(getYahtzeeTurn(applyRowChanges(state, changes))?.seat ?? seat);
   }
 
-  const commitBonusCount = useStableCallback((count: number) => {
+  const commitBonusCount = useLatestCallback((count: number) => {
     commitChanges(createYahtzeeBonusChanges(state, seat, count));
   });
 
