@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { createGameStateFactories } from '../support/gameStates';
 import type { ScreenState } from '../support/screenStates';
-import { selectPlayer, startGame, tapRowCells } from '../support/sheetActions';
+import { openAnalysis, selectPlayer, startGame, tapRowCells } from '../support/sheetActions';
 
 const { createActiveState, createFinishedState } = createGameStateFactories('Qwixx');
 
@@ -28,6 +28,7 @@ export const screenStates: ScreenState[] = [
   createFinishedState('read-only', 'small'),
   createFinishedState('results', 'small', 'Results'),
   createFinishedState('results, 8 players', 'edge-cases', 'Results'),
+  { name: 'analysis', sample: 'small', open: (page) => openAnalysis(page, 'Qwixx') },
   createFinishedState('share standings', 'small', 'Results', 'Share'),
   createFinishedState('share scorecard', 'small', 'Menu', 'Share scorecard'),
   createFinishedState('share scorecard, 8 players', 'edge-cases', 'Menu', 'Share scorecard'),

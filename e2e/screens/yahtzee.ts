@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { tapButtons } from '../support/actions';
 import { createGameStateFactories } from '../support/gameStates';
 import type { ScreenState } from '../support/screenStates';
-import { enterBox, selectPlayer, startGame } from '../support/sheetActions';
+import { enterBox, openAnalysis, selectPlayer, startGame } from '../support/sheetActions';
 
 const { createActiveState, createFinishedState } = createGameStateFactories('Yahtzee');
 
@@ -36,6 +36,7 @@ export const screenStates: ScreenState[] = [
   createFinishedState('read-only', 'small'),
   createFinishedState('results', 'small', 'Results'),
   createFinishedState('results, 8 players', 'edge-cases', 'Results'),
+  { name: 'analysis', sample: 'small', open: (page) => openAnalysis(page, 'Yahtzee') },
   createFinishedState('share standings', 'small', 'Results', 'Share'),
   createFinishedState('share scorecard', 'small', 'Menu', 'Share scorecard'),
   createFinishedState('share scorecard, 8 players', 'edge-cases', 'Menu', 'Share scorecard'),

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { addPlayers, getControl, tapButtons } from './actions';
+import { addPlayers, getControl, openFinishedGame, tapButtons } from './actions';
 import { tap } from './tap';
 
 /** Starts a game from Home with new players. */
@@ -29,4 +29,11 @@ export async function tapRowCells(
   for (const cell of cells) {
     await tap(getControl(page, new RegExp(`^${row} ${cell}(,|$)`), 'checkbox'));
   }
+}
+
+/** Opens a finished game's Results from Home and scrolls to the breakdown below the standings. */
+export async function openAnalysis(page: Page, gameName: string): Promise<void> {
+  await openFinishedGame(page, gameName);
+  await tapButtons(page, 'Results');
+  await page.getByText('Where the points came from').evaluate((label) => label.scrollIntoView());
 }

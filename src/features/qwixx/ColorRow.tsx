@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QWIXX_ROWS } from '../../scoring/games/qwixx/rows';
@@ -20,8 +20,18 @@ interface ColorRowProps extends QwixxRow {
   onPressNumber: PressNumber;
 }
 
+/** `cells` is rebuilt on each change to the game, and with `isClosed` it determines the other props. */
+function arePropsEqual(previous: ColorRowProps, next: ColorRowProps): boolean {
+  return (
+    previous.color === next.color &&
+    previous.isClosed === next.isClosed &&
+    previous.onPressNumber === next.onPressNumber &&
+    previous.cells.every(({ status }, index) => status === next.cells[index]?.status)
+  );
+}
+
 /** Eleven numbers and the lock in two lines. On a narrow screen the score moves above them. */
-export function ColorRow(props: ColorRowProps): ReactNode {
+export const ColorRow = memo(function ColorRow(props: ColorRowProps): ReactNode {
   const { color, cells, points, isLocked, isClosed, onPressNumber } = props;
   const isStacked = useContentWidth() < MIN_SIDE_BY_SIDE_WIDTH;
   const cellProps = { color, onPress: onPressNumber };
@@ -51,7 +61,7 @@ export function ColorRow(props: ColorRowProps): ReactNode {
       />
     </View>
   );
-}
+}, arePropsEqual);
 
 interface RowScoreProps extends Pick<QwixxRow, 'color' | 'points'> {
   lockText: string | null;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
@@ -23,7 +23,8 @@ export function QwixxScoreScreen(): ReactNode {
   const commitChanges = useCommitChanges();
   const { seat, selectSeat, selectChangedSeat } = useSelectedSeat(0);
   const [pendingMark, setPendingMark] = useState<PendingMark | null>(null);
-  const sheet = getQwixxSheet(state, seat);
+  // Selecting a player can change all 48 cells, so they render after the tabs.
+  const sheet = getQwixxSheet(state, useDeferredValue(seat));
 
   const toggleNumber = useLatestCallback((row: QwixxColor, number: number) => {
     const position = { seat, row, number };

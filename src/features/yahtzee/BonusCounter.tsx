@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { CounterCard } from '../../components/sheets/CounterCard';
 import {
@@ -6,6 +6,7 @@ import {
   YAHTZEE_BONUS_POINTS,
   YAHTZEE_FIXED_POINTS,
 } from '../../scoring/games/yahtzee/boxes';
+import type { YahtzeeSheet } from '../../scoring/games/yahtzee/sheet';
 import { formatCount, formatNumber } from '../../ui/format';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
@@ -15,9 +16,7 @@ const TITLE = 'Yahtzee bonus';
 const READ_ONLY_VALUE_STYLE = { paddingVertical: SPACING.sm, paddingRight: SPACING.sm };
 
 interface BonusCounterProps {
-  count: number;
-  points: number;
-  isEnabled: boolean;
+  sheet: YahtzeeSheet;
   isOnSurface?: boolean;
   /** Null when the game is read-only. */
   onChange: ((count: number) => void) | null;
@@ -28,8 +27,8 @@ function describeBonus(isEnabled: boolean, points: number): string {
   return points > 0 ? `+${formatNumber(points)} so far` : `+${YAHTZEE_BONUS_POINTS} for each extra`;
 }
 
-export const BonusCounter = memo(function BonusCounter(props: BonusCounterProps): ReactNode {
-  const { count, points, isEnabled, isOnSurface, onChange } = props;
+export function BonusCounter({ sheet, isOnSurface, onChange }: BonusCounterProps): ReactNode {
+  const { bonusCount: count, yahtzeeBonus: points, isBonusEnabled: isEnabled } = sheet;
   if (!onChange) {
     return (
       <CounterCard title={TITLE} caption={formatCount(isEnabled ? count : 0, 'extra Yahtzee')}>
@@ -51,4 +50,4 @@ export const BonusCounter = memo(function BonusCounter(props: BonusCounterProps)
       />
     </CounterCard>
   );
-});
+}

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { DieFace } from '../../components/art/DieFace';
 import { getBoxFace, YAHTZEE_BOXES } from '../../scoring/games/yahtzee/boxes';
+import { sumValues } from '../../scoring/numbers';
 import type { YahtzeeBoxName } from '../../scoring/types';
 import { useContentWidth } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -12,6 +13,8 @@ import { Touchable } from '../../ui/Touchable';
 
 const COLUMN_COUNT = 6;
 const GAP = SPACING.xs;
+const KEY_HEIGHT = 52;
+const LARGE_KEY_HEIGHT = 92;
 /** Leaves 5 and 6 in the first row, so that every later row of sums is full. */
 const ZERO_SUM_COLUMN_SPAN = 4;
 
@@ -34,8 +37,20 @@ export function ValueGrid({ box, storedValue, onSelect }: ValueGridProps): React
     return COLUMN_COUNT / (face === null ? 2 : 3);
   }
 
+  const rowCount = Math.ceil(sumValues(legalValues.map(getColumnSpan)) / COLUMN_COUNT);
+  const gridStyle = [
+    styles.grid,
+    {
+      width: COLUMN_COUNT * columnWidth - GAP,
+      height: rowCount * ((isDiceSum ? KEY_HEIGHT : LARGE_KEY_HEIGHT) + GAP) - GAP,
+    },
+  ];
+  // The sheet's first frame is off screen, so it starts to slide in before the keys render.
+  const areKeysVisible = useDeferredValue(true, false);
+  if (!areKeysVisible) return <View style={gridStyle} />;
+
   return (
-    <View role="radiogroup" style={[styles.grid, { width: COLUMN_COUNT * columnWidth - GAP }]}>
+    <View role="radiogroup" style={gridStyle}>
       {!legalValues.includes(0) && (
         <Text color="textMuted" maxFontSizeMultiplier={1.2} style={styles.hint}>
           Add up all five dice
@@ -115,10 +130,10 @@ const useStyles = createThemedStyles(({ colors }) => {
       flexWrap: 'wrap',
       alignItems: 'center',
       gap: GAP,
-      paddingTop: SPACING.xs,
+      marginTop: SPACING.xs,
     },
-    key: { ...key, flexDirection: 'row', gap: SPACING.sm, height: 52 },
-    largeKey: { ...key, height: 92 },
+    key: { ...key, flexDirection: 'row', gap: SPACING.sm, height: KEY_HEIGHT },
+    largeKey: { ...key, height: LARGE_KEY_HEIGHT },
     selected: { backgroundColor: colors.accent },
     caption: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 20 },
     hint: { flexGrow: 1, flexBasis: '60%' },

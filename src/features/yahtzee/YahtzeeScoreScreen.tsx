@@ -1,5 +1,5 @@
 import Table2 from 'lucide-react-native/icons/table-2';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
@@ -37,6 +37,8 @@ export function YahtzeeScoreScreen(): ReactNode {
   const [entryBox, setEntryBox] = useState<YahtzeeBoxName | null>(null);
   const [isTableOpen, setIsTableOpen] = useState(false);
   const sheet = getYahtzeeSheet(state, seat);
+  // An entry can change all 13 boxes, so they render after the tabs and the closing value sheet.
+  const deferredSheet = useDeferredValue(sheet);
 
   function commitValue(box: YahtzeeBoxName, value: number | null): void {
     const changes = createYahtzeeBoxChanges(state, seat, box, value);
@@ -57,12 +59,6 @@ export function YahtzeeScoreScreen(): ReactNode {
     selectChangedSeat(changes);
   }
 
-  const bonusProps = {
-    count: sheet.bonusCount,
-    points: sheet.yahtzeeBonus,
-    isEnabled: sheet.isBonusEnabled,
-    onChange: isReadOnly ? null : commitBonusCount,
-  };
   return (
     <ScoreScreenFrame
       subtitle={describeTurn(state, contentWidth)}
@@ -79,8 +75,8 @@ export function YahtzeeScoreScreen(): ReactNode {
         latestEntry={findNewBox(undoStack.at(-1))}
         onSelectSeat={selectSeat}
       >
-        <BoxGrid sheet={sheet} onPressBox={isReadOnly ? null : setEntryBox} />
-        <BonusCounter {...bonusProps} />
+        <BoxGrid sheet={deferredSheet} onPressBox={isReadOnly ? null : setEntryBox} />
+        <BonusCounter sheet={deferredSheet} onChange={isReadOnly ? null : commitBonusCount} />
       </PlayerSheetLayout>
       {entryBox && !isReadOnly && (
         <BoxValueSheet
@@ -92,7 +88,7 @@ export function YahtzeeScoreScreen(): ReactNode {
         >
           {/* An extra Yahtzee also fills a box, and that entry moves on to the next player. */}
           {sheet.isBonusEnabled && entryBox !== 'yahtzee' && (
-            <BonusCounter {...bonusProps} isOnSurface />
+            <BonusCounter sheet={sheet} isOnSurface onChange={commitBonusCount} />
           )}
         </BoxValueSheet>
       )}
