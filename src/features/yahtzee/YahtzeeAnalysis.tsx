@@ -16,7 +16,7 @@ export function YahtzeeAnalysis(): ReactNode {
   function getParts(seat: number): PointsPart[] {
     const { upperSum, lowerSum, upperBonus, yahtzeeBonus } = getYahtzeeSheet(state, seat);
     return [
-      { label: 'Upper', color: colors.text, points: upperSum },
+      { label: 'Upper', color: `${colors.accent}73`, points: upperSum },
       { label: 'Lower', color: colors.accent, points: lowerSum },
       { label: 'Bonuses', color: GOLD, points: upperBonus + yahtzeeBonus },
     ];
