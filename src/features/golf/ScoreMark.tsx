@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { getScoreClass } from '../../scoring/games/golf/holeResult';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/ThemeProvider';
 import { SCORE_CLASS_STYLES } from './scoreClassStyles';
 
 const RING_WIDTH = 1.25;
@@ -17,8 +16,7 @@ interface ScoreMarkProps {
 
 /** Strokes in a circle when under par and in a square when over, with a ring from two strokes. */
 export function ScoreMark({ strokes, par, size }: ScoreMarkProps): ReactNode {
-  const { colors, scheme } = useTheme();
-  const { color, shape, isDoubled } = SCORE_CLASS_STYLES[getScoreClass(strokes - par)];
+  const { color, shape, ringColor } = SCORE_CLASS_STYLES[getScoreClass(strokes - par)];
   const borderRadius = shape === 'circle' ? size / 2 : size / 6;
   const fontSize = Math.round(size * (strokes < 10 ? 0.58 : 0.48));
   const markStyle = { width: size, height: size, borderRadius };
@@ -32,16 +30,14 @@ export function ScoreMark({ strokes, par, size }: ScoreMarkProps): ReactNode {
       {strokes}
     </Text>
   );
-  if (!isDoubled) {
+  if (ringColor === undefined) {
     return (
       <View style={[styles.center, markStyle, shape && { backgroundColor: color }]}>{digits}</View>
     );
   }
   const innerRadius = borderRadius - RING_WIDTH - RING_GAP;
   return (
-    <View
-      style={[styles.ring, markStyle, { borderColor: scheme === 'dark' ? color : colors.text }]}
-    >
+    <View style={[styles.ring, markStyle, { borderColor: ringColor }]}>
       <View
         style={[styles.center, styles.fill, { borderRadius: innerRadius, backgroundColor: color }]}
       >

@@ -6,13 +6,19 @@ interface ScoreClassStyle {
   color: string;
   /** The conventional scorecard mark. Par has none. */
   shape: 'circle' | 'square' | null;
-  isDoubled: boolean;
+  /** The second outline, for two or more strokes from par. */
+  ringColor?: string;
 }
 
 export const SCORE_CLASS_STYLES: Record<ScoreClass, ScoreClassStyle> = {
-  eagleOrBetter: { shortLabel: 'Eagle', color: '#FFC145', shape: 'circle', isDoubled: true },
-  birdie: { shortLabel: 'Birdie', color: '#FF9C8C', shape: 'circle', isDoubled: false },
-  par: { shortLabel: 'Par', color: '#5BD69B', shape: null, isDoubled: false },
-  bogey: { shortLabel: 'Bogey', color: '#A9CEFF', shape: 'square', isDoubled: false },
-  doubleBogeyOrWorse: { shortLabel: 'Double+', color: '#6FA8F7', shape: 'square', isDoubled: true },
+  eagleOrBetter: { shortLabel: 'Eagle', color: '#FFC145', shape: 'circle', ringColor: '#C77C00' },
+  birdie: { shortLabel: 'Birdie', color: '#FF9C8C', shape: 'circle' },
+  par: { shortLabel: 'Par', color: '#5BD69B', shape: null },
+  bogey: { shortLabel: 'Bogey', color: '#A9CEFF', shape: 'square' },
+  doubleBogeyOrWorse: {
+    shortLabel: 'Double+',
+    color: '#6FA8F7',
+    shape: 'square',
+    ringColor: '#2F7DE8',
+  },
 };

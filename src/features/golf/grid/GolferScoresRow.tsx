@@ -12,6 +12,7 @@ import { Touchable } from '../../../ui/Touchable';
 import { ScoreMark } from '../ScoreMark';
 
 const MAX_MARK_SIZE = 26;
+const MARK_WIDTH_FRACTION = 0.86;
 const ROW_HEIGHT = 50;
 
 export interface ColumnWidths {
@@ -39,7 +40,7 @@ export function GolferScoresRow(props: GolferScoresRowProps): ReactNode {
   const { seat, displayName: name, color } = player;
   const styles = useStyles();
   const { total, toPar } = summarizeHoles(playedHoles);
-  const markSize = Math.min(MAX_MARK_SIZE, Math.floor(widths.hole) - 1);
+  const markSize = Math.min(MAX_MARK_SIZE, Math.round(widths.hole * MARK_WIDTH_FRACTION));
   const cellStyle = [styles.cell, { width: widths.hole }];
 
   function renderHoleCell(hole: number): ReactNode {

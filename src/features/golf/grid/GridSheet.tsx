@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useGame } from '../../../components/GameContext';
 import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
+import { Column } from '../../../ui/layout';
+import { SPACING } from '../../../ui/theme';
 import { GolfGrid } from './GolfGrid';
 
 interface GridSheetProps {
@@ -43,7 +46,11 @@ export function GridSheet({ currentHole, onSelectCell, onClose }: GridSheetProps
       }
       footer={<Button label={`Continue at hole ${currentHole}`} onPress={onClose} />}
     >
-      <GolfGrid currentHole={currentHole} onPressCell={selectCell} />
+      <Column gap="md" style={styles.content}>
+        <GolfGrid currentHole={currentHole} onPressCell={selectCell} />
+      </Column>
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: SPACING.sm } });

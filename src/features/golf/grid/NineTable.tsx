@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useGame } from '../../../components/GameContext';
-import { getPar, getTotalPar } from '../../../scoring/games/golf/course';
+import { getPar, getTotalPar, isFrontNine, MAX_HOLE } from '../../../scoring/games/golf/course';
 import { getPlayedHoles } from '../../../scoring/games/golf/round';
 import { Text, type TextProps } from '../../../ui/Text';
 import { GOLD, RADII, SPACING } from '../../../ui/theme';
@@ -15,7 +15,6 @@ const SUM_COLUMN_FRACTION = 0.12;
 
 export interface NineTableProps {
   holes: number[];
-  sumLabel: string;
   width: number;
   currentHole?: number;
   /** Omitted when the table is read-only. */
@@ -30,10 +29,12 @@ function getColumnWidths(tableWidth: number, holeCount: number): ColumnWidths {
 }
 
 export function NineTable(props: NineTableProps): ReactNode {
-  const { holes, sumLabel, width, currentHole, onPressCell } = props;
+  const { holes, width, currentHole, onPressCell } = props;
   const styles = useStyles();
   const { state } = useGame();
   const widths = getColumnWidths(width, holes.length);
+  const nineLabel = holes.every(isFrontNine) ? 'Out' : 'In';
+  const sumLabel = state.game.options.holeCount === MAX_HOLE ? nineLabel : 'Total';
   return (
     <View testID="dense-grid" style={styles.table}>
       <View style={[styles.row, styles.holeRow]}>

@@ -12,16 +12,15 @@ import { NineTable, type NineTableProps } from './NineTable';
 
 const LEGEND_SCORES_TO_PAR = [-2, -1, 1, 2];
 
-export type ScorecardProps = Omit<NineTableProps, 'holes' | 'sumLabel'>;
+export type ScorecardProps = Omit<NineTableProps, 'holes'>;
 
 /** A table for each nine, and the legend of the marks. */
 export function Scorecard(props: ScorecardProps): ReactNode {
   const nines = splitIntoNines(getHoleNumbers(useGame().state.game));
-  const sumLabels = nines.length === 1 ? ['Total'] : ['Out', 'In'];
   return (
     <Column gap="md">
-      {nines.map((holes, index) => (
-        <NineTable key={holes[0]} {...props} holes={holes} sumLabel={sumLabels[index] ?? ''} />
+      {nines.map((holes) => (
+        <NineTable key={holes[0]} {...props} holes={holes} />
       ))}
       <Row gap="xs" aria-hidden style={styles.legend}>
         {LEGEND_SCORES_TO_PAR.map((toPar) => (

@@ -13,30 +13,39 @@ import type { GolferProps } from './GolferName';
 import { SlidingView, SwipeArea } from './holeSwipe';
 import type { ScoreFields, Selection } from './useHoleEditor';
 
+const MIN_VISIBLE_ROW_HEIGHT = 20;
+
 interface GolferListProps {
   selection: Selection;
+  /** Scrolls above the first golfer. */
+  header: ReactNode;
+  /** Scrolls below the last golfer. */
+  footer: ReactNode;
   onSelect(hole: number, seat: number): void;
   onChangeScore(seat: number, fields: ScoreFields): void;
 }
 
+/** Centers the card between its neighbors, unless it fits at offset 0 with part of the next row. */
+function getScrollOffset(cardTop: number, cardHeight: number, viewportHeight: number): number {
+  if (cardTop + cardHeight + MIN_VISIBLE_ROW_HEIGHT <= viewportHeight) return 0;
+  return Math.max(0, cardTop - Math.max(0, (viewportHeight - cardHeight) / 2));
+}
+
 /** The golfers in seat order: a card for the selected one, and a row for each other. */
-export function GolferList({ selection, onSelect, onChangeScore }: GolferListProps): ReactNode {
+export function GolferList(props: GolferListProps): ReactNode {
+  const { selection, header, footer, onSelect, onChangeScore } = props;
   const { state, rankedPlayers } = useGame();
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const scrollView = useRef<ScrollView>(null);
   const card = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
 
-  // Centering the card keeps the neighboring rows in reach.
   useEffect(() => {
     card.current?.measure((_x, top, _width, height) => {
-      const margin = Math.max(0, (viewportHeight - height) / 2);
-      scrollView.current?.scrollTo({
-        y: Math.max(0, top - margin),
-        animated: !isReduceMotionEnabled,
-      });
+      const y = getScrollOffset(top, height, viewportHeight);
+      scrollView.current?.scrollTo({ y, animated: !isReduceMotionEnabled });
     });
-  }, [selection, viewportHeight, isReduceMotionEnabled]);
+  }, [selection.hole, selection.seat, viewportHeight, isReduceMotionEnabled]);
 
   // Primitive props let the memoized rows skip an entry for another golfer.
   const golfers = sortBySeat(rankedPlayers).map(
@@ -63,7 +72,8 @@ export function GolferList({ selection, onSelect, onChangeScore }: GolferListPro
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
       <SlidingView style={styles.content}>
-        <SwipeArea style={[styles.rows, selection.seat > 0 && styles.rowsAbove]}>
+        {header && <View style={styles.spaceBelow}>{header}</View>}
+        <SwipeArea style={[styles.rows, selection.seat > 0 && styles.spaceBelow]}>
           {golfers.slice(0, selection.seat).map(renderRow)}
         </SwipeArea>
         <View ref={card} collapsable={false}>
@@ -71,6 +81,7 @@ export function GolferList({ selection, onSelect, onChangeScore }: GolferListPro
         </View>
         <SwipeArea style={[styles.rows, styles.rowsBelow]}>
           {golfers.slice(selection.seat + 1).map(renderRow)}
+          {footer}
         </SwipeArea>
       </SlidingView>
     </ScrollView>
@@ -82,6 +93,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   content: { flexGrow: 1, paddingHorizontal: SPACING.lg },
   rows: { gap: SPACING.sm },
-  rowsAbove: { paddingBottom: SPACING.sm },
+  spaceBelow: { paddingBottom: SPACING.sm },
   rowsBelow: { flexGrow: 1, paddingTop: SPACING.sm },
 });

@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -52,7 +53,7 @@ export function GreenControl(props: GreenControlProps): ReactNode {
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
           >
-            {text}
+            {isOverridden && isHit ? 'Hit' : text}
           </Text>
           <Text variant="tiny" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {isOverridden ? 'Set by you' : isDisabled ? 'Auto' : 'Auto · tap to change'}
@@ -63,7 +64,8 @@ export function GreenControl(props: GreenControlProps): ReactNode {
         <Button
           label="Auto"
           accessibleLabel="Return green to automatic"
-          variant="plain"
+          variant="secondary"
+          icon={RotateCcw}
           size="small"
           onPress={() => onOverride(null)}
         />
@@ -73,16 +75,14 @@ export function GreenControl(props: GreenControlProps): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  control: {
-    flexDirection: 'row',
-    borderRadius: RADII.control,
-    backgroundColor: colors.surfaceMuted,
-  },
+  control: { flexDirection: 'row', gap: SPACING.sm },
   mark: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.md,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceMuted,
   },
 }));

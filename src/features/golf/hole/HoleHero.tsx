@@ -53,6 +53,7 @@ export function HoleHero(props: HoleHeroProps): ReactNode {
           color="white"
           aria-live="polite"
           allowFontScaling={false}
+          style={styles.par}
         >
           {`Par ${par}`}
         </Text>
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
   },
   short: { gap: 6, paddingTop: 6, paddingBottom: SPACING.sm },
   title: { flex: 1 },
+  par: { marginHorizontal: 2 },
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,20 +1,24 @@
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { EndGameDialog } from '../../../components/frame/EndGameDialog';
 import { ScoreScreenFrame } from '../../../components/frame/ScoreScreenFrame';
 import { useGame } from '../../../components/GameContext';
 import { getHoleNumbers, getPar } from '../../../scoring/games/golf/course';
 import { getIncompleteHoles } from '../../../scoring/games/golf/progress';
-import { formatCount } from '../../../ui/format';
 import { IconButton } from '../../../ui/IconButton';
 import { describeHoles } from '../describeRound';
 import { GridSheet } from '../grid/GridSheet';
+import { CurrentNine } from './CurrentNine';
 import { GolferList } from './GolferList';
 import { HoleFooter } from './HoleFooter';
 import { HoleHero } from './HoleHero';
 import { HoleSwipeProvider, SwipeArea } from './holeSwipe';
 import { useHoleEditor } from './useHoleEditor';
+
+// Below this height the hero scrolls with the golfers, which leaves room for the neighboring rows.
+const MIN_HEIGHT_FOR_PINNED_HERO = 600;
 
 export function HoleScreen(): ReactNode {
   const { state } = useGame();
@@ -26,10 +30,22 @@ export function HoleScreen(): ReactNode {
   const incompleteHoles = getIncompleteHoles(state);
   const openGrid = (): void => setOverlay('grid');
   const closeOverlay = (): void => setOverlay(null);
+  const isHeroPinned = useWindowDimensions().height >= MIN_HEIGHT_FOR_PINNED_HERO;
+  const hero = (
+    <SwipeArea>
+      <HoleHero
+        hole={hole}
+        par={getPar(state, hole)}
+        holes={holes}
+        incompleteHoles={incompleteHoles}
+        onChangePar={setPar}
+      />
+    </SwipeArea>
+  );
 
   return (
     <ScoreScreenFrame
-      subtitle={`${describeHoles(game)} · ${formatCount(players.length, 'golfer')}`}
+      subtitle={isHeroPinned ? describeHoles(game) : `Hole ${hole}`}
       headerAction={<IconButton label="Scorecard" icon={Table2} onPress={openGrid} />}
       isScrollable={false}
       keepsScreenAwake={false}
@@ -49,16 +65,14 @@ export function HoleScreen(): ReactNode {
       }
     >
       <HoleSwipeProvider hole={hole} onSelectHole={selectHole}>
-        <SwipeArea>
-          <HoleHero
-            hole={hole}
-            par={getPar(state, hole)}
-            holes={holes}
-            incompleteHoles={incompleteHoles}
-            onChangePar={setPar}
-          />
-        </SwipeArea>
-        <GolferList selection={selection} onSelect={selectHole} onChangeScore={updateScore} />
+        {isHeroPinned && hero}
+        <GolferList
+          selection={selection}
+          header={!isHeroPinned && hero}
+          footer={players.length === 1 && <CurrentNine hole={hole} onSelectHole={selectHole} />}
+          onSelect={selectHole}
+          onChangeScore={updateScore}
+        />
       </HoleSwipeProvider>
       {overlay === 'grid' && (
         <GridSheet currentHole={hole} onSelectCell={selectHole} onClose={closeOverlay} />

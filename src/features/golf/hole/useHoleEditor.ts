@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { number, object } from 'yup';
 
 import { useCommitChanges, useGame } from '../../../components/GameContext';
@@ -7,7 +8,6 @@ import { getHoleNumbers } from '../../../scoring/games/golf/course';
 import { getStartedHoles, getUnplayedSeats } from '../../../scoring/games/golf/progress';
 import { createGolfScoreChanges, createParChanges } from '../../../scoring/games/golf/round';
 import type { GameState, GolfScore, RowChange } from '../../../scoring/types';
-import { useStores } from '../../../store/StoresContext';
 
 const DRAFT_SCHEMA = object({ hole: number().required() });
 
@@ -20,7 +20,7 @@ export interface Selection {
 }
 
 interface HoleEditor {
-  /** A new object asks the list and the dials to scroll to their initial positions. */
+  /** A new object asks the dials to scroll to their initial positions. */
   selection: Selection;
   /** `seat` defaults to the first golfer without strokes. A hole outside the round is ignored. */
   selectHole(hole: number, seat?: number): void;
@@ -38,48 +38,33 @@ function getInitialHole(state: GameState, savedHole: number | undefined): number
   return holes.find((hole) => hole === savedHole) ?? getStartedHoles(state).at(-1) ?? holes[0] ?? 1;
 }
 
+/** The handlers keep their identity, so that an entry re-renders only the golfer that it changes. */
 export function useHoleEditor(): HoleEditor {
   const { state } = useGame();
-  const gameId = state.game.id;
-  const { games } = useStores();
   const commitChanges = useCommitChanges();
   const [draft, saveDraft] = useGameDraft(DRAFT_SCHEMA);
   const [selection, setSelection] = useState(() =>
     createSelection(state, getInitialHole(state, draft?.hole)),
   );
-  const currentHole = selection.hole;
 
-  // Reading the store keeps the handlers independent of `state`, and so stable across entries.
-  function withLatestState(operation: (latestState: GameState) => void): void {
-    const game = games.getGame(gameId);
-    if (game.ok) operation(game.value.state);
-  }
+  const selectHole = useLatestCallback((hole: number, seat?: number) => {
+    if (!getHoleNumbers(state.game).includes(hole)) return;
+    setSelection(createSelection(state, hole, seat));
+    if (hole !== draft?.hole) saveDraft({ hole });
+  });
 
-  function selectHole(hole: number, seat?: number): void {
-    withLatestState((latestState) => {
-      if (!getHoleNumbers(latestState.game).includes(hole)) return;
-      setSelection(createSelection(latestState, hole, seat));
-      if (hole !== currentHole) saveDraft({ hole });
-    });
-  }
-
-  function selectChangedRow([change]: RowChange[]): void {
+  const selectChangedRow = useLatestCallback(([change]: RowChange[]) => {
     const row = change?.after ?? change?.before;
     if (row && 'hole' in row) selectHole(row.hole, 'seat' in row ? row.seat : undefined);
-  }
+  });
 
-  function setPar(par: number): void {
-    withLatestState((latestState) => {
-      if (!commitChanges(createParChanges(latestState, currentHole, par))) return;
-      setSelection((current) => ({ ...current }));
-    });
-  }
+  const setPar = useLatestCallback((par: number) => {
+    if (commitChanges(createParChanges(state, selection.hole, par))) setSelection({ ...selection });
+  });
 
-  function updateScore(seat: number, fields: ScoreFields): void {
-    withLatestState((latestState) =>
-      commitChanges(createGolfScoreChanges(latestState, seat, currentHole, fields)),
-    );
-  }
+  const updateScore = useLatestCallback((seat: number, fields: ScoreFields) => {
+    commitChanges(createGolfScoreChanges(state, seat, selection.hole, fields));
+  });
 
   return { selection, selectHole, selectChangedRow, setPar, updateScore };
 }
