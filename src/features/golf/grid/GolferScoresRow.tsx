@@ -13,7 +13,7 @@ import { ScoreMark } from '../ScoreMark';
 
 const MAX_MARK_SIZE = 26;
 const MARK_WIDTH_FRACTION = 0.86;
-const ROW_HEIGHT = 50;
+const ROW_HEIGHT = 46;
 
 export interface ColumnWidths {
   name: number;

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { createRange } from '../../../scoring/numbers';
 import { formatCount } from '../../../ui/format';
@@ -49,7 +50,6 @@ export function Dial(props: DialProps): ReactNode {
   const height = useIsShortScreen() ? MIN_TOUCH_SIZE : BUTTON_HEIGHT;
   const cellWidth = width / VISIBLE_VALUE_COUNT;
   const scrollView = useRef<ScrollView>(null);
-  const scrolledFirstValue = useRef(min);
   const [firstValue, setFirstValue] = useState(min);
 
   function scrollToValue(nextFirstValue: number, animated: boolean): void {
@@ -66,18 +66,17 @@ export function Dial(props: DialProps): ReactNode {
   useLayoutEffect(() => handleReset(), [resetKey, cellWidth]);
 
   function trackPosition(offsetX: number): void {
-    scrolledFirstValue.current = min + Math.round(offsetX / cellWidth);
-    setFirstValue(scrolledFirstValue.current);
+    setFirstValue(min + Math.round(offsetX / cellWidth));
   }
 
-  function pressValue(pressedValue: number, isSelected: boolean): void {
+  const pressValue = useLatestCallback((pressedValue: number, isSelected: boolean) => {
     if (isSelected) return onDeselect?.();
     onSelect(pressedValue);
-    const nextFirstValue = revealValue(scrolledFirstValue.current, pressedValue);
-    if (nextFirstValue !== scrolledFirstValue.current) {
+    const nextFirstValue = revealValue(firstValue, pressedValue);
+    if (nextFirstValue !== firstValue) {
       scrollToValue(nextFirstValue, !isReduceMotionEnabled);
     }
-  }
+  });
 
   return (
     <View role="radiogroup" aria-label={`Number of ${unit}s`} style={[styles.track, { height }]}>

@@ -1,7 +1,7 @@
 import ArrowUpLeft from 'lucide-react-native/icons/arrow-up-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Target from 'lucide-react-native/icons/target';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { FairwayResult } from '../../../scoring/types';
 import { Icon } from '../../../ui/Icon';
@@ -26,7 +26,7 @@ interface FairwayButtonsProps {
 }
 
 /** A tap on the selected result removes it. */
-export function FairwayButtons(props: FairwayButtonsProps): ReactNode {
+export const FairwayButtons = memo(function FairwayButtons(props: FairwayButtonsProps): ReactNode {
   const { value, isAvailable, hasIcons, onChange } = props;
   const styles = useStyles();
   const rowStyle = { height: MIN_TOUCH_SIZE + (useIsShortScreen() ? 0 : SPACING.xs) };
@@ -62,7 +62,7 @@ export function FairwayButtons(props: FairwayButtonsProps): ReactNode {
       })}
     </Row>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   note: {

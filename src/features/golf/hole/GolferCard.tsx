@@ -1,8 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { hasFairway, MAX_STROKES, MIN_STROKES } from '../../../scoring/games/golf/course';
 import { isGreenInRegulation } from '../../../scoring/games/golf/holeResult';
+import type { FairwayResult } from '../../../scoring/types';
 import { Button } from '../../../ui/Button';
 import { formatCount } from '../../../ui/format';
 import { Row, useContentWidth, useIsShortScreen } from '../../../ui/layout';
@@ -15,7 +17,7 @@ import { Field, FIELD_LABEL_WIDTH } from './Field';
 import { GolferName, type GolferProps } from './GolferName';
 import { GreenControl } from './GreenControl';
 import { SwipeArea } from './holeSwipe';
-import type { Selection } from './useHoleEditor';
+import type { ScoreFields, Selection } from './useHoleEditor';
 
 const BORDER_WIDTH = 2;
 const MAX_FONT_SCALE_FOR_INLINE_LABELS = 1.1;
@@ -27,6 +29,8 @@ export const GolferCard = memo(function GolferCard(
   const { seat, name, color, roundScore, par, selection, onChangeScore } = props;
   const { strokes, putts, fairway, girOverride } = props;
   const styles = useStyles();
+  const updateScore = useLatestCallback((fields: ScoreFields) => onChangeScore(seat, fields));
+  const setFairway = useLatestCallback((value: FairwayResult) => updateScore({ fairway: value }));
   const gapStyle = { gap: useIsShortScreen() ? 6 : SPACING.sm };
   const innerWidth = useContentWidth() - 2 * SPACING.md;
   const hasLargeText = useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_INLINE_LABELS;
@@ -56,7 +60,7 @@ export const GolferCard = memo(function GolferCard(
               accessibleLabel={`Clear ${name}’s score`}
               variant="plain"
               size="small"
-              onPress={() => onChangeScore(seat, { strokes: null, fairway: 'none' })}
+              onPress={() => updateScore({ strokes: null, fairway: 'none' })}
             />
           )}
         </Row>
@@ -70,7 +74,7 @@ export const GolferCard = memo(function GolferCard(
           value={strokes}
           width={dialWidth}
           resetKey={selection}
-          onSelect={(value) => onChangeScore(seat, { strokes: value })}
+          onSelect={(value) => updateScore({ strokes: value })}
         />
       </Field>
       <Field label="Putts" isStacked={isDialStacked}>
@@ -83,8 +87,8 @@ export const GolferCard = memo(function GolferCard(
           value={putts}
           width={dialWidth}
           resetKey={selection}
-          onSelect={(value) => onChangeScore(seat, { putts: value })}
-          onDeselect={() => onChangeScore(seat, { putts: null })}
+          onSelect={(value) => updateScore({ putts: value })}
+          onDeselect={() => updateScore({ putts: null })}
         />
       </Field>
       <SwipeArea style={gapStyle}>
@@ -93,7 +97,7 @@ export const GolferCard = memo(function GolferCard(
             value={fairway}
             isAvailable={hasFairway(par)}
             hasIcons={!isDialStacked}
-            onChange={(value) => onChangeScore(seat, { fairway: value })}
+            onChange={setFairway}
           />
         </Field>
         <Field label="Green" isStacked={hasLargeText}>
@@ -101,7 +105,7 @@ export const GolferCard = memo(function GolferCard(
             isHit={isGreenInRegulation({ par, strokes, putts, girOverride })}
             isOverridden={girOverride !== null}
             isDisabled={strokes === null}
-            onOverride={(value) => onChangeScore(seat, { girOverride: value })}
+            onOverride={(value) => updateScore({ girOverride: value })}
           />
         </Field>
       </SwipeArea>

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { hasFairway } from '../../../scoring/games/golf/course';
 import { Button } from '../../../ui/Button';
@@ -29,10 +30,12 @@ export const GolferRow = memo(function GolferRow(props: GolferRowProps): ReactNo
   const { hole, seat, name, color, roundScore, strokes, par, onSelect, onChangeScore } = props;
   const detail = describeHole(props);
   const strokesText = strokes !== null && formatCount(strokes, 'stroke');
+  const selectGolfer = useLatestCallback(() => onSelect(hole, seat));
+  const scorePar = useLatestCallback(() => onChangeScore(seat, { strokes: par }));
   return (
     <ListCard
       label={[name, strokesText, detail].filter(Boolean).join(', ')}
-      onPress={() => onSelect(hole, seat)}
+      onPress={selectGolfer}
       action={
         strokes === null && (
           <View style={styles.action}>
@@ -41,7 +44,7 @@ export const GolferRow = memo(function GolferRow(props: GolferRowProps): ReactNo
               accessibleLabel={`Par for ${name}`}
               variant="secondary"
               size="small"
-              onPress={() => onChangeScore(seat, { strokes: par })}
+              onPress={scorePar}
             />
           </View>
         )

@@ -37,7 +37,7 @@ export function HoleHero(props: HoleHeroProps): ReactNode {
           aria-live="polite"
           numberOfLines={1}
           allowFontScaling={false}
-          style={styles.title}
+          style={[styles.title, isNarrow && styles.narrowTitle]}
         >
           {`Hole ${hole}`}
         </Text>
@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   },
   short: { gap: 6, paddingTop: 6, paddingBottom: SPACING.sm },
   title: { flex: 1 },
+  narrowTitle: { fontSize: 29 },
   par: { marginHorizontal: 2 },
   button: {
     width: MIN_TOUCH_SIZE,
