@@ -94,7 +94,7 @@ describe('createHistoryCsv', () => {
 
     const { file } = unwrapResult(await createHistoryCsv(await createDevice({ players, games })));
 
-    expect(getLines(file)[1]).toMatch(/"Golf","'@Home","Unfinished","'=1\+1",,$/);
+    expect(getLines(file)[1]).toMatch(/"'@Home","'@Home","Unfinished","'=1\+1",,$/);
   });
 
   it('skips and names an unreadable game', async () => {
