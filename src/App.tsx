@@ -10,16 +10,21 @@ import type { Services } from './platform/services';
 import { ServicesContext } from './platform/ServicesContext';
 import { openStores, type Stores } from './store/openStores';
 import { StoresContext, useSettings } from './store/StoresContext';
+import { createSync, type Sync } from './sync/createSync';
+import { SyncContext } from './sync/SyncContext';
+import { createTransports } from './sync/transport/createTransports';
 import { FONT_ASSETS } from './ui/fonts';
 
 type Startup =
   | { status: 'opening' }
   | { status: 'failed'; isSchemaNewer: boolean }
-  | { status: 'ready'; stores: Stores };
+  | { status: 'ready'; stores: Stores; sync: Sync };
 
 async function startApp(services: Services): Promise<Startup> {
   try {
-    return { status: 'ready', stores: await openStores(services) };
+    const stores = await openStores(services);
+    const sync = createSync({ stores, services, transports: createTransports(services) });
+    return { status: 'ready', stores, sync };
   } catch (error) {
     services.errorReporter.reportError(error);
     return { status: 'failed', isSchemaNewer: error instanceof NewerSchemaError };
@@ -52,7 +57,7 @@ export function App({ services }: { services: Services }): ReactNode {
     <ServicesContext value={services}>
       {startup.status === 'ready' ? (
         <StoresContext value={startup.stores}>
-          <MainApp services={services} />
+          <MainApp services={services} sync={startup.sync} />
         </StoresContext>
       ) : (
         <AppShell theme="system">
@@ -66,12 +71,19 @@ export function App({ services }: { services: Services }): ReactNode {
   );
 }
 
-function MainApp({ services }: { services: Services }): ReactNode {
+function MainApp({ services, sync }: { services: Services; sync: Sync }): ReactNode {
   return (
     <AppShell theme={useSettings().theme}>
       <ErrorBoundary errorReporter={services.errorReporter}>
-        <RootNavigator />
+        <SyncProvider sync={sync}>
+          <RootNavigator />
+        </SyncProvider>
       </ErrorBoundary>
     </AppShell>
   );
+}
+
+function SyncProvider({ sync, children }: { sync: Sync; children: ReactNode }): ReactNode {
+  useEffect(() => sync.start(), [sync]);
+  return <SyncContext value={sync}>{children}</SyncContext>;
 }

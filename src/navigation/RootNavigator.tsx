@@ -13,6 +13,7 @@ import { HistoryScreen } from '../features/history/HistoryScreen';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { HostScreen } from '../features/multiplayer/HostScreen';
 import { JoinScreen } from '../features/multiplayer/JoinScreen';
+import { SessionLayer } from '../features/multiplayer/SessionLayer';
 import { NewGameScreen } from '../features/new-game/NewGameScreen';
 import { PlayersScreen } from '../features/players/PlayersScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
@@ -65,6 +66,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Join" component={JoinScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
+      <SessionLayer navigation={navigationRef} />
     </NavigationContainer>
   );
 }

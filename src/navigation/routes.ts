@@ -1,3 +1,4 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { GameType } from '../scoring/types';
@@ -19,6 +20,8 @@ export type RootRoutes = {
   Join: undefined;
   Settings: undefined;
 };
+
+export type RootNavigation = NavigationContainerRef<RootRoutes>;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

@@ -1,11 +1,9 @@
-import type { NavigationContainerRef } from '@react-navigation/native';
-
 import { useServices } from '../platform/ServicesContext';
 import { useStores } from '../store/StoresContext';
-import type { RootRoutes } from './routes';
+import type { RootNavigation } from './routes';
 
 /** Returns a function that tags later crash reports with the current screen and game type. */
-export function useErrorTags(navigation: NavigationContainerRef<RootRoutes>): () => void {
+export function useErrorTags(navigation: RootNavigation): () => void {
   const { errorReporter } = useServices();
   const { games } = useStores();
 

@@ -5,6 +5,7 @@ import { Dialog, type DialogAction } from '../../ui/Dialog';
 import { useFeedback } from '../../ui/useFeedback';
 import { useGame } from '../GameContext';
 import { describeLead, hasAnyScore } from '../standings/rankedPlayers';
+import { DisconnectedGuestsWarning } from '../sync/DisconnectedGuestsWarning';
 
 export function EndGameDialog({ onCancel }: { onCancel(): void }): ReactNode {
   const { state, result, feature, rankedPlayers } = useGame();
@@ -35,5 +36,9 @@ export function EndGameDialog({ onCancel }: { onCancel(): void }): ReactNode {
     };
   }
 
-  return <Dialog {...getContent()} cancelLabel="Keep playing" onCancel={onCancel} />;
+  return (
+    <Dialog {...getContent()} cancelLabel="Keep playing" onCancel={onCancel}>
+      <DisconnectedGuestsWarning gameId={state.game.id} />
+    </Dialog>
+  );
 }

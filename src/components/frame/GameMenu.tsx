@@ -30,11 +30,18 @@ interface GameMenuProps {
   /** Items that change the game's setup. A guest and a read-only screen do not get them. */
   setupItems: MenuItem[];
   onRedo(): void;
+  onOpenGuestSheet(): void;
   onEndGame(): void;
   onClose(): void;
 }
 
-export function GameMenu({ setupItems, onRedo, onEndGame, onClose }: GameMenuProps): ReactNode {
+export function GameMenu({
+  setupItems,
+  onRedo,
+  onOpenGuestSheet,
+  onEndGame,
+  onClose,
+}: GameMenuProps): ReactNode {
   const navigation = useNavigation();
   const { state, redoStack, isReadOnly } = useGame();
   const exportGameCsv = useExportGameCsv();
@@ -63,6 +70,12 @@ export function GameMenu({ setupItems, onRedo, onEndGame, onClose }: GameMenuPro
       description: 'Live scores on nearby phones',
       icon: Radio,
       onPress: () => navigation.navigate('Host', { gameId }),
+    },
+    sessionId !== null && {
+      label: 'Play together',
+      description: 'Your player and your connection',
+      icon: Radio,
+      onPress: onOpenGuestSheet,
     },
     {
       label: 'Share scorecard',

@@ -11,6 +11,8 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { useGame } from '../GameContext';
 import { describeLead } from '../standings/rankedPlayers';
+import { GuestSheet } from '../sync/GuestSheet';
+import { SessionStrip } from '../sync/SessionStrip';
 import { useKeepAwake } from '../useKeepAwake';
 import { EndGameDialog } from './EndGameDialog';
 import { GameMenu, type MenuItem } from './GameMenu';
@@ -55,10 +57,11 @@ export function ScoreScreenFrame({
   children,
 }: ScoreScreenFrameProps): ReactNode {
   const { state, result, rankedPlayers, undoStack, isReadOnly } = useGame();
-  const [overlay, setOverlay] = useState<'menu' | 'endGame' | null>(null);
+  const [overlay, setOverlay] = useState<'menu' | 'endGame' | 'guest' | null>(null);
   const { undoEntry, redoEntry } = useUndoActions(onReverted);
   const { isDue, dismissPrompt } = useEndPrompt(isEntryOpen);
-  const canEnd = !isReadOnly && state.game.sessionId === null;
+  const isJoined = state.game.sessionId !== null;
+  const canEnd = !isReadOnly && !isJoined;
   useKeepAwake(keepsScreenAwake && !isReadOnly);
   useScoreAnnouncements();
 
@@ -85,6 +88,7 @@ export function ScoreScreenFrame({
         {headerAction}
         <IconButton label="Menu" icon={Ellipsis} onPress={() => setOverlay('menu')} />
       </Header>
+      <SessionStrip gameId={state.game.id} isJoined={isJoined} />
       {canEnd && result.isEndConditionMet && !isEntryOpen && (
         <Banner
           icon={Flag}
@@ -107,10 +111,12 @@ export function ScoreScreenFrame({
         <GameMenu
           setupItems={setupItems}
           onRedo={redoEntry}
+          onOpenGuestSheet={() => setOverlay('guest')}
           onEndGame={() => setOverlay('endGame')}
           onClose={() => setOverlay(null)}
         />
       )}
+      {overlay === 'guest' && <GuestSheet onClose={() => setOverlay(null)} />}
       {canEnd && (overlay === 'endGame' || isDue) && <EndGameDialog onCancel={keepPlaying} />}
     </Screen>
   );

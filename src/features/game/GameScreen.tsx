@@ -16,18 +16,19 @@ export function GameScreen({ route }: ScreenProps<'Game'>): ReactNode {
 
 function ScoreScreenOfType({ isOpenedForPlay }: { isOpenedForPlay: boolean }): ReactNode {
   const { state, feature } = useGame();
-  const { id: gameId, status } = state.game;
+  const { id: gameId, status, sessionId } = state.game;
   const navigation = useNavigation();
   const isFocused = useIsFocused();
 
   // Driven by the status, so that a guest follows when the host ends the game.
   useEffect(() => {
     if (!isOpenedForPlay || !isFocused) return;
-    if (status === 'abandoned') navigation.goBack();
+    // A guest stays on an abandoned game, to see what happened and to follow the host's next one.
+    if (status === 'abandoned' && sessionId === null) navigation.goBack();
     if (status === 'finished') {
       navigation.dispatch(StackActions.replace('Results', { gameId, isCelebrating: true }));
     }
-  }, [navigation, gameId, status, isOpenedForPlay, isFocused]);
+  }, [navigation, gameId, status, sessionId, isOpenedForPlay, isFocused]);
 
   return <feature.ScoreScreen />;
 }

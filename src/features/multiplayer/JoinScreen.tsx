@@ -1,8 +1,112 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { isFollowing } from '../../components/sync/describeFollowing';
+import { ProblemCard } from '../../components/sync/ProblemCard';
+import { useGuestStatus, useSync } from '../../sync/SyncContext';
+import { JOIN_CODE_LENGTH, normalizeJoinCode } from '../../sync/transport/joinCode';
+import type { HostAddress, TransportKind } from '../../sync/transport/types';
+import { Button } from '../../ui/Button';
+import { CodeField } from '../../ui/CodeField';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { JoinProgress } from './JoinProgress';
+import { NearbyHostList } from './NearbyHostList';
+import { OwnNameField } from './OwnNameField';
+import { TransportControl } from './TransportControl';
+import { useJoinSession } from './useJoinSession';
+import { useNearbyHosts } from './useNearbyHosts';
+import { useOwnName } from './useOwnName';
 
 export function JoinScreen(): ReactNode {
-  return <Screen header={<Header title="Not built yet" />}>{null}</Screen>;
+  const { guest } = useSync();
+  const { join, session } = useGuestStatus();
+  const joinSession = useJoinSession();
+  const nameInput = useOwnName();
+  const [transport, setTransport] = useState<TransportKind>('wifi');
+  const [joinCode, setJoinCode] = useState('');
+  const [isCodeIncomplete, setIsCodeIncomplete] = useState(false);
+  const scan = useNearbyHosts(transport === 'bluetooth');
+  const header = <Header title="Join a game" subtitle="Live scores · no internet needed" />;
+
+  if (join.state !== 'idle' && join.state !== 'failed') {
+    const cancelButton = (
+      <Button label="Cancel" variant="secondary" flex={1} onPress={() => guest.cancelJoin()} />
+    );
+    return (
+      <Screen header={header} footer={cancelButton}>
+        <JoinProgress stage={join.state} />
+      </Screen>
+    );
+  }
+
+  const isWifi = transport === 'wifi';
+  const joinProblem = join.state === 'failed' ? join.problem : null;
+  const isCodeUnknown = isWifi && joinProblem === 'gameNotFound';
+  const problem = scan.problem ?? (isCodeUnknown ? null : joinProblem);
+  const incompleteError = isCodeIncomplete ? `Enter all ${JOIN_CODE_LENGTH} characters.` : null;
+
+  function changeTransport(nextTransport: TransportKind): void {
+    setTransport(nextTransport);
+    guest.cancelJoin();
+  }
+
+  function changeCode(text: string): void {
+    setJoinCode(normalizeJoinCode(text).slice(0, JOIN_CODE_LENGTH));
+    setIsCodeIncomplete(false);
+    if (isCodeUnknown) guest.cancelJoin();
+  }
+
+  function joinHost(address: HostAddress): void {
+    const name = nameInput.submitName();
+    if (name !== null) void joinSession(address, name);
+  }
+
+  function joinWithCode(): void {
+    if (joinCode.length < JOIN_CODE_LENGTH) setIsCodeIncomplete(true);
+    else joinHost({ kind: 'wifi', joinCode });
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={isWifi && <Button label="Ask to join" flex={1} onPress={joinWithCode} />}
+    >
+      <TransportControl value={transport} onChange={changeTransport} />
+      {problem && (
+        <ProblemCard
+          problem={problem}
+          transport={transport}
+          onRetry={scan.problem ? scan.restartScan : undefined}
+          onChangeTransport={changeTransport}
+        />
+      )}
+      {isWifi && (
+        <CodeField
+          label="Join code"
+          value={joinCode}
+          length={JOIN_CODE_LENGTH}
+          error={isCodeUnknown ? 'No game found with that code' : incompleteError}
+          autoFocus={joinCode === ''}
+          onChangeText={changeCode}
+          onSubmitEditing={joinWithCode}
+        />
+      )}
+      {!scan.problem && (
+        <OwnNameField input={nameInput} onSubmit={isWifi ? joinWithCode : undefined} />
+      )}
+      {isWifi && (
+        <Text variant="caption" color="textMuted">
+          The host finds the code under Play together, in their game’s menu. Both phones need to be
+          on the same Wi-Fi.
+        </Text>
+      )}
+      {session && isFollowing(session) && (
+        <Text variant="caption" color="textMuted">
+          {`Joining another game leaves ${session.hostName}’s. It stays in your History.`}
+        </Text>
+      )}
+      {!isWifi && !scan.problem && <NearbyHostList scan={scan} onJoin={joinHost} />}
+    </Screen>
+  );
 }
