@@ -15,6 +15,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Column, Row } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { HomeSessionStrip } from '../multiplayer/HomeSessionStrip';
 import { GameGrid } from './GameGrid';
 import { LinkTile } from './LinkTile';
 import { ResumeCard } from './ResumeCard';
@@ -38,7 +39,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     </Row>
   );
   return (
-    <Screen header={header}>
+    <Screen
+      header={
+        <>
+          {header}
+          <HomeSessionStrip />
+        </>
+      }
+    >
       {gameCount === 0 && <Text color="textMuted">No games yet — pick a game to start</Text>}
       {resumableGame && (
         <ResumeCard listing={resumableGame} otherGameCount={unfinishedGameCount - 1} />
