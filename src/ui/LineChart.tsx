@@ -11,7 +11,9 @@ import { useTheme } from './ThemeProvider';
 
 const LABEL_HEIGHT = 16;
 const X_AXIS_HEIGHT = 42;
-const END_LABEL_WIDTH = 62;
+const MAX_END_LABEL_WIDTH = 62;
+const END_LABEL_PADDING = 16;
+const END_LABEL_CHARACTER_WIDTH = 13;
 const X_TICK_WIDTH = 40;
 
 export interface ChartSeries {
@@ -28,6 +30,8 @@ interface LineChartProps {
   xAxisTitle: string;
   /** The x value of each series' first point. */
   firstX?: number;
+  /** Marks every point, for a few values. Otherwise only each label has a dot. */
+  hasMarkers?: boolean;
   width: number;
   height: number;
   formatValue?(value: number): string;
@@ -38,6 +42,7 @@ export function LineChart({
   series,
   xAxisTitle,
   firstX = 0,
+  hasMarkers = false,
   width,
   height,
   formatValue = formatNumber,
@@ -52,8 +57,13 @@ export function LineChart({
   const getY = scaleLinear([minimum, maximum], [plotBottom, LABEL_HEIGHT / 2]).nice(4);
   const yTicks = getY.ticks(4).filter(Number.isInteger);
   const yLabelWidth = Math.max(...yTicks.map((y) => estimateNumberWidth(formatValue(y), 'tiny')));
-  const plotLeft = yLabelWidth + 8;
-  const plotRight = width - END_LABEL_WIDTH;
+  const plotLeft = yLabelWidth + 10;
+  const endLabelWidth = Math.min(
+    MAX_END_LABEL_WIDTH,
+    END_LABEL_PADDING +
+      END_LABEL_CHARACTER_WIDTH * Math.max(...series.map((item) => item.label.length)),
+  );
+  const plotRight = width - endLabelWidth;
   const getX = scaleLinear([firstX, lastX], [plotLeft, plotRight]);
   const createPath = line<number>((_, index) => getX(firstX + index), getY);
   const endYs = series.map((item) => getY(item.values.at(-1) ?? 0));
@@ -63,6 +73,30 @@ export function LineChart({
     <Text key={text} variant="tiny" color="textMuted" align={align} style={[styles.label, style]}>
       {text}
     </Text>
+  );
+
+  const renderMarkers = ({ values: points, color }: ChartSeries): ReactNode =>
+    points.map((value, index) => (
+      <Circle
+        key={index}
+        cx={getX(firstX + index)}
+        cy={getY(value)}
+        r={3.5}
+        fill={index === points.length - 1 ? color : colors.surface}
+        stroke={color}
+        strokeWidth={2}
+      />
+    ));
+
+  const renderLabelConnector = ({ color }: ChartSeries, index: number): ReactNode => (
+    <>
+      <Path
+        d={`M${plotRight} ${endYs[index]}L${plotRight + 8} ${labelYs[index]}`}
+        stroke={color}
+        strokeWidth={1.5}
+      />
+      <Circle cx={plotRight + 8} cy={labelYs[index]} r={4.5} fill={color} />
+    </>
   );
 
   return (
@@ -82,12 +116,7 @@ export function LineChart({
               strokeLinecap="round"
               strokeLinejoin="round"
             />
-            <Path
-              d={`M${plotRight} ${endYs[index]}L${plotRight + 8} ${labelYs[index]}`}
-              stroke={item.color}
-              strokeWidth={1.5}
-            />
-            <Circle cx={plotRight + 8} cy={labelYs[index]} r={4.5} fill={item.color} />
+            {hasMarkers ? renderMarkers(item) : renderLabelConnector(item, index)}
           </G>
         ))}
       </Svg>
@@ -104,11 +133,7 @@ export function LineChart({
             'center',
           ),
         )}
-      {renderAxisText(
-        xAxisTitle,
-        { bottom: 0, left: plotLeft, width: plotRight - plotLeft },
-        'center',
-      )}
+      {renderAxisText(xAxisTitle, { bottom: 0, left: 0, width }, 'center')}
       {series.map((item, index) => (
         <Text
           key={index}
@@ -116,7 +141,10 @@ export function LineChart({
           weight="semibold"
           numberOfLines={1}
           allowFontScaling={false}
-          style={[styles.endLabel, { top: (labelYs[index] ?? 0) - LABEL_HEIGHT / 2 }]}
+          style={[
+            styles.endLabel,
+            { left: plotRight + END_LABEL_PADDING, top: (labelYs[index] ?? 0) - LABEL_HEIGHT / 2 },
+          ]}
         >
           {item.label}
         </Text>
@@ -127,5 +155,5 @@ export function LineChart({
 
 const styles = StyleSheet.create({
   label: { position: 'absolute' },
-  endLabel: { position: 'absolute', right: 0, width: END_LABEL_WIDTH - 16 },
+  endLabel: { position: 'absolute', right: 0 },
 });

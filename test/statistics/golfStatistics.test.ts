@@ -60,14 +60,14 @@ it('has no figures from a round with no holes', async () => {
 
 it('doubles a 9-hole round in the trend and leaves out a partial round', async () => {
   const games = [createCompleteRound(18, 7), createGolfRound(18, [9]), createCompleteRound(9, -1)];
-  expect((await computeGolf(games)).trend.map(({ toParPer18 }) => toParPer18)).toEqual([7, -2]);
+  expect((await computeGolf(games)).trend).toEqual([7, -2]);
 });
 
 it('limits the trend to the last 12 rounds', async () => {
   const games = [9, 8, ...Array(11).fill(1)].map((toPar) => createCompleteRound(18, toPar));
   const { trend } = await computeGolf(games);
   expect(trend).toHaveLength(12);
-  expect(trend[0].toParPer18).toBe(8);
+  expect(trend[0]).toBe(8);
 });
 
 it.each([

@@ -11,19 +11,14 @@ const MIN_DIRECTION_ROUND_COUNT = 4;
 /** In strokes per 18 holes. */
 const MIN_DIRECTION_CHANGE = 1;
 
-export interface GolfTrendPoint {
-  startedAt: number;
-  toParPer18: number;
-}
-
 export interface GolfStatistics {
   roundCount: number;
   /** The pooled holes of every round, including partial rounds. */
   summary: HoleSummary;
   toParPer18: number;
   puttsPer18: number | null;
-  /** The latest complete rounds, oldest first. */
-  trend: GolfTrendPoint[];
+  /** To par per 18 holes in the latest complete rounds, oldest first. */
+  trend: number[];
   trendDirection: 'improving' | 'steady' | 'worsening' | null;
 }
 
@@ -47,12 +42,11 @@ function getToParPer18({ toPar, holesPlayed }: HoleSummary): number {
 }
 
 /** Compares the mean of the newer half of `trend` with the mean of the older half. */
-function getTrendDirection(trend: GolfTrendPoint[]): GolfStatistics['trendDirection'] {
+function getTrendDirection(trend: number[]): GolfStatistics['trendDirection'] {
   if (trend.length < MIN_DIRECTION_ROUND_COUNT) return null;
-  const values = trend.map(({ toParPer18 }) => toParPer18);
-  const halfLength = Math.floor(values.length / 2);
-  const olderTotal = sumValues(values.slice(0, halfLength));
-  const change = (sumValues(values.slice(-halfLength)) - olderTotal) / halfLength;
+  const halfLength = Math.floor(trend.length / 2);
+  const olderTotal = sumValues(trend.slice(0, halfLength));
+  const change = (sumValues(trend.slice(-halfLength)) - olderTotal) / halfLength;
   if (Math.abs(change) < MIN_DIRECTION_CHANGE) return 'steady';
   return change < 0 ? 'improving' : 'worsening';
 }
@@ -69,10 +63,7 @@ export function computeGolfStatistics({ games, golfScores }: PlayerHistory): Gol
   const trend = rounds
     .filter(({ game }) => game.isComplete)
     .slice(-MAX_TREND_ROUND_COUNT)
-    .map(({ game: { startedAt }, holes }) => ({
-      startedAt,
-      toParPer18: getToParPer18(summarizeHoles(holes)),
-    }));
+    .map(({ holes }) => getToParPer18(summarizeHoles(holes)));
   return {
     roundCount: rounds.length,
     summary,
