@@ -13,9 +13,9 @@ import { createCubePaths, CUBE_VIEW_BOX, EDGE_RADIUS, type FacePaths } from './c
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const SHADED_FACE_COLOR = '#BDB49C';
+const SHADED_FACE_COLOR = '#CAC1A9';
 const RESULT_PIP_COLOR = '#CC2F3C';
-const SIDE_PIP_FADE = 0.42;
+const SIDE_PIP_FADE = 0.36;
 
 function joinPaths(faces: FacePaths[], name: 'core' | 'outline' | 'pips'): string {
   'worklet';
@@ -49,7 +49,7 @@ export function Cube({ size, orientation, emphasis }: CubeProps): ReactNode {
         <RadialGradient id="dieEdge" gradientUnits="userSpaceOnUse" cx={-260} cy={-260} r={1300}>
           <Stop offset={0} stopColor="#FBF8F0" />
           <Stop offset={0.55} stopColor="#E6E0CF" />
-          <Stop offset={1} stopColor="#A39A82" />
+          <Stop offset={1} stopColor="#B0A78E" />
         </RadialGradient>
       </Defs>
       <AnimatedPath

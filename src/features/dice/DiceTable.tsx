@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: DIE_GAP,
   },
-  shortResult: { height: 56, justifyContent: 'center' },
+  shortResult: { height: 62, justifyContent: 'center', paddingBottom: SPACING.xs },
   tallResult: { height: 116, justifyContent: 'center', paddingBottom: SPACING.sm },
   sum: { alignItems: 'center', justifyContent: 'center' },
   inlineSum: { flexDirection: 'row', gap: SPACING.md },

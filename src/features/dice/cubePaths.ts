@@ -6,11 +6,11 @@ import { FACE_COUNT } from './diceState';
 // React Native has no 3D view hierarchy, so a worklet projects the cube to SVG paths. Lengths are in
 // a view box of ±1000, where integer coordinates are precise enough and quick to format.
 export const CUBE_VIEW_BOX = '-1000 -1000 2000 2000';
-export const EDGE_RADIUS = 130;
-const HALF_EDGE_LENGTH = 590;
-const FACE_HALF_WIDTH = 505;
-const FACE_CORNER_RADIUS = 170;
-const PIP_RADIUS = 104;
+export const EDGE_RADIUS = 160;
+const HALF_EDGE_LENGTH = 610;
+const FACE_HALF_WIDTH = 500;
+const FACE_CORNER_RADIUS = 160;
+const PIP_RADIUS = 108;
 const PIP_OFFSET_SCALE = 11.8;
 /** The control point distance of a cubic Bézier quarter circle of radius 1. */
 const BEZIER_CIRCLE_RATIO = 0.5523;
