@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { tapButtons } from '../support/actions';
+import { resumeGame, tapButtons } from '../support/actions';
 import { createGameStateFactories } from '../support/gameStates';
 import type { ScreenState } from '../support/screenStates';
 import { enterBox, openAnalysis, selectPlayer, startGame } from '../support/sheetActions';
@@ -20,6 +20,14 @@ export const screenStates: ScreenState[] = [
   { name: 'empty', open: (page) => startGame(page, 'Yahtzee', ['Ravi', 'Mia', 'Jonas', 'Ada']) },
   createActiveState('playing', 'small'),
   createActiveState('8 players', 'edge-cases'),
+  {
+    name: 'after an entry',
+    sample: 'edge-cases',
+    async open(page) {
+      await resumeGame(page, 'Yahtzee');
+      await enterBox(page, 'Large straight', 40);
+    },
+  },
   { name: 'bonuses', open: earnBothBonuses },
   createActiveState('upper values', 'small', /^Fours,/),
   createActiveState('fixed values', 'edge-cases', /^Large straight,/),

@@ -11,6 +11,8 @@ import { Avatar } from './players/Avatar';
 
 const LABEL_CHARACTER_WIDTH = 6.4;
 const MIN_NAMED_COLUMN_WIDTH = 44;
+/** A shorter number shrinks as if it had this length, so that a narrow table has even sizes. */
+const TYPICAL_TEXT_LENGTHS = { entry: 2, subtotal: 3, total: 3 };
 
 interface ScorecardTableProps {
   width: number;
@@ -101,7 +103,7 @@ function Cell({ value, note, kind, label, width, isLeading }: CellProps): ReactN
         variant={kind === 'total' ? 'label' : 'caption'}
         weight={kind === 'entry' ? 'regular' : 'bold'}
         color={isLeading ? 'ink' : value === null ? 'textMuted' : 'text'}
-        fitWidth={width - 2}
+        fitWidth={(width - 2) * Math.min(1, text.length / TYPICAL_TEXT_LENGTHS[kind])}
       >
         {text}
       </Text>

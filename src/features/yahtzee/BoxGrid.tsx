@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: 10,

@@ -1,5 +1,6 @@
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
@@ -31,7 +32,7 @@ function findNewBox([change]: RowChange[] = []): YahtzeeBox | undefined {
 export function YahtzeeScoreScreen(): ReactNode {
   const { state, undoStack, isReadOnly } = useGame();
   const commitChanges = useCommitChanges();
-  const contentWidth = useContentWidth();
+  const textWidth = useContentWidth() / Math.max(1, useWindowDimensions().fontScale);
   const turn = getYahtzeeTurn(state);
   const { seat, selectSeat, selectChangedSeat } = useSelectedSeat(turn?.seat ?? 0);
   const [entryBox, setEntryBox] = useState<YahtzeeBoxName | null>(null);
@@ -61,7 +62,7 @@ export function YahtzeeScoreScreen(): ReactNode {
 
   return (
     <ScoreScreenFrame
-      subtitle={describeTurn(state, contentWidth)}
+      subtitle={describeTurn(state, textWidth)}
       isScrollable={false}
       isEntryOpen={entryBox !== null}
       onReverted={showRevertedChanges}
