@@ -13,7 +13,7 @@ const MAX_TABS_PER_ROW = 4;
 const BORDER_WIDTH = 2;
 const NOTE_WIDTH = 22;
 
-export interface PlayerTab {
+interface PlayerTab {
   seat: number;
   name: string;
   color: string;

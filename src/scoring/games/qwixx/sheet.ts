@@ -31,7 +31,7 @@ export interface QwixxRow {
   isClosed: boolean;
 }
 
-export interface QwixxSheet {
+interface QwixxSheet {
   /** In the order of `QWIXX_COLORS`. */
   rows: QwixxRow[];
   penaltyCount: number;
