@@ -18,7 +18,7 @@ interface ScoreMarkProps {
 export function ScoreMark({ strokes, par, size }: ScoreMarkProps): ReactNode {
   const { color, shape, ringColor } = SCORE_CLASS_STYLES[getScoreClass(strokes - par)];
   const borderRadius = shape === 'circle' ? size / 2 : size / 6;
-  const fontSize = Math.round(size * (strokes < 10 ? 0.58 : 0.48));
+  const fontSize = Math.round(size * (strokes < 10 ? 0.62 : 0.48));
   const markStyle = { width: size, height: size, borderRadius };
   const digits = (
     <Text

@@ -11,7 +11,7 @@ import { GolferScoresRow, type ColumnWidths } from './GolferScoresRow';
 
 const BORDER_WIDTH = 1;
 const NAME_COLUMN_FRACTION = 0.14;
-const SUM_COLUMN_FRACTION = 0.12;
+const SUM_COLUMN_FRACTION = 0.13;
 
 export interface NineTableProps {
   holes: number[];
