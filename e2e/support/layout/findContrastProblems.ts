@@ -77,7 +77,10 @@ export function findContrastProblems({ texts }: ScreenContent): string[] {
     const range = new Range();
     range.selectNodeContents(node);
     const box = range.getBoundingClientRect();
-    const center = new DOMPoint(box.x + box.width / 2, box.y + box.height / 2);
+    // The range of truncated text extends past its element, over other backgrounds.
+    const { left, right } = element.getBoundingClientRect();
+    const centerX = (Math.max(box.left, left) + Math.min(box.right, right)) / 2;
+    const center = new DOMPoint(centerX, box.y + box.height / 2);
 
     const background = layers
       .filter(({ layer }) => isBehind(layer, element, center))
