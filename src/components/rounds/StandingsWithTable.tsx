@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../ui/theme';
@@ -16,12 +16,18 @@ interface StandingsWithTableProps {
 }
 
 /** Fills a screen that does not scroll. The standings shrink to keep some rounds in view. */
-export function StandingsWithTable({ target, ...tableProps }: StandingsWithTableProps): ReactNode {
+export function StandingsWithTable({
+  target,
+  dealerSeat,
+  onPressCell,
+}: StandingsWithTableProps): ReactNode {
+  // The table defers its rows, and the dealer marker moves with them.
+  const shownDealerSeat = useDeferredValue(dealerSeat);
   return (
     <>
       <TargetStandings target={target} />
       <View style={styles.table}>
-        <RoundScoreTable {...tableProps} />
+        <RoundScoreTable dealerSeat={shownDealerSeat} onPressCell={onPressCell} />
       </View>
     </>
   );

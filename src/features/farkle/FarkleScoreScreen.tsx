@@ -1,4 +1,3 @@
-import Table2 from 'lucide-react-native/icons/table-2';
 import { useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
@@ -16,19 +15,15 @@ import {
   type TurnKey,
 } from '../../scoring/games/farkle/turns';
 import { validateEntryOrder } from '../../scoring/validation';
-import { Button } from '../../ui/Button';
 import { formatNumber } from '../../ui/format';
-import { IconButton } from '../../ui/IconButton';
 import { useFeedback } from '../../ui/useFeedback';
 import { ChipPad } from './ChipPad';
+import { TurnButtons } from './TurnButtons';
 import { TurnCard } from './TurnCard';
 import { TurnEditSheet } from './TurnEditSheet';
 import { TurnNotice } from './TurnNotice';
 import { describeChips, describeLastTurn, describeOutlook } from './turnTexts';
 import { useCurrentTurn } from './useCurrentTurn';
-
-/** A larger amount does not fit the button on a small phone. The turn card shows it. */
-const MAX_BANK_LABEL_POINTS = 9950;
 
 export function FarkleScoreScreen(): ReactNode {
   const { state, isReadOnly } = useGame();
@@ -45,8 +40,6 @@ export function FarkleScoreScreen(): ReactNode {
   const thresholdText = formatNumber(getFarkleEntryThreshold(state));
   const player = isReadOnly || progress.isFinalRoundComplete ? undefined : state.players[turn.seat];
 
-  const bankLabel = points > 0 ? `Bank ${formatNumber(points)}` : 'Bank';
-
   const addCurrentChip = useLatestCallback((chip: number) => void addChip(turn, chip));
   const removeLastChip = useLatestCallback(removeChip);
   const openAmountSheet = useLatestCallback(() => setAmountTurn(turn));
@@ -56,33 +49,21 @@ export function FarkleScoreScreen(): ReactNode {
     else setEditedTurn(cell);
   });
 
-  const footer = player && (
-    <>
-      <IconButton label="Turns" icon={Table2} variant="footer" onPress={() => setIsLogOpen(true)} />
-      <Button
-        // A new key cancels a press that began before another phone advanced the turn.
-        key={`${turn.round}/${turn.seat}`}
-        label="Farkle"
-        variant="secondary"
-        flex={2}
-        onPress={() => commitTurn(turn, 'farkle')}
-      />
-      <Button
-        label={points > MAX_BANK_LABEL_POINTS ? 'Bank' : bankLabel}
-        accessibleLabel={bankLabel}
-        flex={3}
-        isDisabled={points === 0}
-        onPress={() => commitTurn(turn, points)}
-      />
-    </>
-  );
-
   return (
     <ScoreScreenFrame
       subtitle={`First to ${formatNumber(target)} · ${thresholdText} to get on`}
       isScrollable={false}
       isEntryOpen={editedTurn !== null || amountTurn !== null}
-      footer={footer}
+      footer={
+        player && (
+          <TurnButtons
+            turn={turn}
+            points={points}
+            commitTurn={commitTurn}
+            onOpenLog={() => setIsLogOpen(true)}
+          />
+        )
+      }
     >
       {!isReadOnly && (
         <TurnNotice progress={progress} unsavedTurn={unsavedTurn} commitTurn={commitTurn} />

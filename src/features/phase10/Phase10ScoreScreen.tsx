@@ -2,6 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Table2 from 'lucide-react-native/icons/table-2';
 import { useDeferredValue, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { CardKind } from '../../components/cards/usePointsInput';
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
@@ -60,11 +61,18 @@ export function Phase10ScoreScreen(): ReactNode {
       }
       footer={
         <>
-          <Button label="Rounds" variant="secondary" flex={1} onPress={() => setSheet('rounds')} />
+          <View style={styles.roundsButton}>
+            <Button
+              label="Rounds"
+              variant="secondary"
+              flex={1}
+              onPress={() => setSheet('rounds')}
+            />
+          </View>
           <Button
             label={`${isRoundInProgress(state) ? 'Finish' : 'Score'} round ${round}`}
             icon={Plus}
-            flex={2.2}
+            flex={1}
             onPress={() => setEntryCell(getFirstOpenCell(state))}
           />
         </>
@@ -98,3 +106,6 @@ export function Phase10ScoreScreen(): ReactNode {
     </ScoreScreenFrame>
   );
 }
+
+// A minimum instead of a share, so that the button widens for large text.
+const styles = StyleSheet.create({ roundsButton: { minWidth: '31%' } });

@@ -45,7 +45,8 @@ export function UnoRoundSheet({ selection, onClose }: UnoRoundSheetProps): React
   function saveRound(): void {
     if (winnerSeat === null || points === null) return;
     const entry = { seat: winnerSeat, round, points };
-    if (commitChanges(createUnoRoundChanges(state, entry))) onClose();
+    const isUnchanged = stored?.seat === winnerSeat && stored.points === points;
+    if (isUnchanged || commitChanges(createUnoRoundChanges(state, entry))) onClose();
   }
 
   function deleteRound(): void {

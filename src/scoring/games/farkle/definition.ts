@@ -18,10 +18,12 @@ function scoreGame(state: GameState): GameResult {
   return { standings: rankTotals(totals, 'high'), isEndConditionMet: isFinalRoundComplete };
 }
 
+const TURN_NOTES = { farkled: 'Farkle', belowThreshold: 'too low', afterFinalRound: 'too late' };
+
 /** A turn that does not count has the value 0, so that each column adds up to its total. */
 function createTurnCell({ status, points }: FarkleTurn): ScorecardCell {
   if (status === 'counted') return { value: points };
-  return { value: 0, note: status === 'farkled' ? 'Farkle' : 'not counted' };
+  return { value: 0, note: TURN_NOTES[status] };
 }
 
 function buildScorecard(state: GameState): ScorecardRow[] {

@@ -132,7 +132,7 @@ describe('Farkle scorecard', () => {
   it('shows 0 and the reason for a turn that does not count', () => {
     expect(buildScorecard(playTurns([300, 'farkle', 800])).map(({ cells }) => cells)).toEqual([
       [
-        { value: 0, note: 'not counted' },
+        { value: 0, note: 'too low' },
         { value: 0, note: 'Farkle' },
       ],
       [{ value: 800 }, { value: null }],

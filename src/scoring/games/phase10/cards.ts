@@ -1,10 +1,2 @@
-import { sumValues } from '../../numbers';
-
 /** `low` is a card from 1 to 9, and `high` is a card from 10 to 12. */
 export const PHASE10_CARD_POINTS = { low: 5, high: 10, skip: 15, wild: 25 };
-
-export type Phase10CardKind = keyof typeof PHASE10_CARD_POINTS;
-
-export function getPhase10HandPoints(cards: readonly Phase10CardKind[]): number {
-  return sumValues(cards.map((card) => PHASE10_CARD_POINTS[card]));
-}

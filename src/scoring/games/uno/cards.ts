@@ -1,5 +1,3 @@
-import { sumValues } from '../../numbers';
-
 export const UNO_ACTION_CARD_POINTS = 20;
 export const UNO_WILD_CARD_POINTS = 50;
 
@@ -16,8 +14,4 @@ export type UnoCard = number | keyof typeof NAMED_CARD_POINTS;
 
 export function getUnoCardPoints(card: UnoCard): number {
   return typeof card === 'number' ? card : NAMED_CARD_POINTS[card];
-}
-
-export function getUnoHandPoints(cards: readonly UnoCard[]): number {
-  return sumValues(cards.map(getUnoCardPoints));
 }

@@ -7,7 +7,7 @@ import {
 } from '../../../../test/scoring/enterChanges';
 import { createRowUpsert } from '../../rowChanges';
 import { scoreGame } from '../../scoreGame';
-import { getUnoHandPoints } from './cards';
+import { getUnoCardPoints } from './cards';
 import { createUnoRoundChanges } from './roundWinner';
 
 /** `wins` holds one `[seat, points]` pair per round. */
@@ -21,12 +21,20 @@ function playRounds(wins) {
 
 describe('UNO scoring', () => {
   it.each([
-    [[], 0],
-    [[0, 7, 9], 16],
-    [['skip', 'reverse', 'drawTwo'], 60],
-    [['wild', 'wildDrawFour', 1], 101],
-  ])('values the hand %j at %i', (cards, expectedPoints) => {
-    expect(getUnoHandPoints(cards)).toBe(expectedPoints);
+    [
+      [0, 7, 9],
+      [0, 7, 9],
+    ],
+    [
+      ['skip', 'reverse', 'drawTwo'],
+      [20, 20, 20],
+    ],
+    [
+      ['wild', 'wildDrawFour'],
+      [50, 50],
+    ],
+  ])('values the cards %j at %j', (cards, expectedPoints) => {
+    expect(cards.map(getUnoCardPoints)).toEqual(expectedPoints);
   });
 
   it('credits each round to its winner, including a round of 0', () => {
