@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { CountingNumber } from '../../ui/CountingNumber';
@@ -25,12 +25,15 @@ export function TargetStandings({ target, zeroTotalNote }: TargetStandingsProps)
   const styles = useStyles();
   // Deferred, so that the control that made an entry responds before the standings render.
   const rankedPlayers = useDeferredValue(useGame().rankedPlayers);
+  const scrollView = useRef<ScrollView>(null);
   const isDense = rankedPlayers.length > MAX_SPACIOUS_ROW_COUNT;
   return (
     <View style={styles.card}>
       <ScrollView
+        ref={scrollView}
         alwaysBounceVertical={false}
         persistentScrollbar
+        onLayout={() => scrollView.current?.flashScrollIndicators()}
         contentContainerStyle={[styles.list, isDense && styles.denseList]}
       >
         {rankedPlayers.map((player) => (
