@@ -27,10 +27,10 @@ export function RecordRow({
       <Column fill gap="xs">
         <Row>
           <Column fill>
-            <Text weight="semibold" numberOfLines={2}>
+            <Text weight="semibold" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.6}>
               {detail}
             </Text>
           </Column>
