@@ -16,9 +16,10 @@ import type { DiceState, Die } from './diceState';
 import { useDieAnimation } from './useDieAnimation';
 
 // Fractions of the die's size.
-const BOUNCE_DISTANCE = 0.2;
-const DRIFT_DISTANCE = 0.16;
+const BOUNCE_DISTANCE = 0.11;
+const DRIFT_DISTANCE = 0.09;
 const SHADOW_OFFSET = 0.11;
+const BOUNCE_SCALE = 0.1;
 
 interface DieViewProps {
   die: Die;
@@ -41,7 +42,7 @@ export function DieView({ die, index, phase, size, onToggleHold }: DieViewProps)
     transform: [
       { translateX: drift.get() * DRIFT_DISTANCE * size },
       { translateY: -height.get() * BOUNCE_DISTANCE * size },
-      { scale: 1 + 0.14 * height.get() },
+      { scale: 1 + BOUNCE_SCALE * height.get() },
     ],
   }));
   const shadowStyle = useAnimatedStyle(() => ({

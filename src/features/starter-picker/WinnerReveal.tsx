@@ -11,9 +11,9 @@ import { getRingCenter } from './geometry';
 import type { Candidate } from './pickerState';
 import { getCandidatePosition, type Fingers } from './useTouchTracking';
 
-const FLOOD_DURATION_MS = 520;
+const FLOOD_DURATION_MS = 650;
 /** By this time the color has reached the text that is drawn on it. */
-export const REVEAL_DELAY_MS = 260;
+export const REVEAL_DELAY_MS = 300;
 const CAPTION_HEIGHT = 120;
 
 interface WinnerRevealProps {
