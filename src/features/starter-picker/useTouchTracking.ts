@@ -18,6 +18,12 @@ function getTouchPosition({ x, y }: TouchData, surface: Size): Point {
   return { x: x / surface.width, y: y / surface.height };
 }
 
+// Inline in the hook, React Compiler would hoist the callback out of the worklet.
+function getPointerIds(touches: TouchData[]): number[] {
+  'worklet';
+  return touches.map(({ id }) => id);
+}
+
 /** Pointer ids are reused, so a later touch must not move the ring of a lifted finger. */
 function updateFingers(
   fingers: Fingers,
@@ -73,8 +79,7 @@ export function useTouchTracking(
     })
     .onTouchesCancelled(({ changedTouches }) => {
       fingers.set(updateFingers(fingers.get(), changedTouches, surface, false));
-      const pointerIds = changedTouches.map(({ id }) => id);
-      scheduleOnRN(dispatch, { type: 'cancelFingers', pointerIds });
+      scheduleOnRN(dispatch, { type: 'cancelFingers', pointerIds: getPointerIds(changedTouches) });
     });
 
   return { gesture, fingers };
