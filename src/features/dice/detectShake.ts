@@ -10,7 +10,7 @@ const MIN_PEAK_INTERVAL_MS = 50;
 const MAX_PEAK_INTERVAL_MS = 450;
 const GRAVITY_TIME_CONSTANT_MS = 400;
 
-export interface ShakeState {
+interface ShakeState {
   /** The low-pass filtered samples. */
   gravity: AccelerometerSample | null;
   /** The last peak, without gravity. */

@@ -15,7 +15,7 @@ export const BOUNCES = [
   { height: 0.1, durationRatio: 0.16 },
 ] as const;
 
-export interface RollMotion {
+interface RollMotion {
   /** Includes the whole turns of every roll so far, so that animating to it tumbles the die. */
   orientation: Orientation;
   durationMs: number;
