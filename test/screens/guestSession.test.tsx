@@ -132,6 +132,21 @@ it('continues as a local copy with the waiting entry', async () => {
   expect(screen.getByRole('button', { name: 'End game' })).toBeVisible();
 });
 
+it('leads from Home to the entries of a session that it left, and discards them', async () => {
+  await renderQueuedEntry();
+  tap(/^Disconnected/);
+  tap('Leave game');
+  tap('Leave');
+  tap('Close');
+  tap('Back');
+  tap('Some entries weren’t counted');
+  tap('Not live, 1 entry waiting to be sent');
+  tap('Discard');
+  tap('Discard 1 entry');
+  tap('Close');
+  expect(screen.getByLabelText('Ravi’s total, 0')).toBeVisible();
+});
+
 it('offers to join again after a removal', async () => {
   const { peer, getSession } = await renderGuest();
   await runAndDeliver(() => peer.host.removeGuest(getSession().guests[0].id));

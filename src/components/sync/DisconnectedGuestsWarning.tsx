@@ -16,7 +16,7 @@ export function DisconnectedGuestsWarning({ gameId }: { gameId: string }): React
     <Banner
       icon={WifiOff}
       tone="warning"
-      message={`${subject} disconnected. Scores they entered since then won’t count.`}
+      message={`${subject} disconnected. Their unsent scores won’t count.`}
     />
   );
 }

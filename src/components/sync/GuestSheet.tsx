@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Radio from 'lucide-react-native/icons/radio';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useGuestStatus, useSync, useUndeliveredEntries } from '../../sync/SyncContext';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -10,6 +11,7 @@ import { Dialog } from '../../ui/Dialog';
 import { formatCount } from '../../ui/format';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { SPACING } from '../../ui/theme';
 import { useShowToast } from '../../ui/ToastProvider';
 import { useFeedback } from '../../ui/useFeedback';
 import { useGame } from '../GameContext';
@@ -30,6 +32,7 @@ export function GuestSheet({ onClose }: { onClose(): void }): ReactNode {
   const [dialog, setDialog] = useState<'leave' | 'localCopy' | null>(null);
   const session = currentSession?.gameId === gameId ? currentSession : null;
   const isFollowed = session !== null && isFollowing(session);
+  const isConnected = session?.state === 'connected';
   const isUnfinished = status === 'active' || pending.length > 0;
 
   function leaveSession(): void {
@@ -51,7 +54,7 @@ export function GuestSheet({ onClose }: { onClose(): void }): ReactNode {
           onPress={joinAgain}
         />
       )}
-      {session?.state !== 'connected' && isUnfinished && (
+      {!isConnected && isUnfinished && (
         <ListRow
           label="Continue on this phone"
           description="Keep scoring without the host"
@@ -77,17 +80,19 @@ export function GuestSheet({ onClose }: { onClose(): void }): ReactNode {
         subtitle={session ? describeFollowing(session).message : 'Not live'}
         onClose={onClose}
       >
-        {session?.problem && isDisconnected(session) && (
-          <ProblemCard
-            problem={session.problem}
-            transport={session.transport}
-            onRetry={() => guest.retryConnection()}
-          />
-        )}
-        {!isFollowed && isUnfinished && actions}
-        <UndeliveredEntryCards />
-        <SeatChooser />
-        {isFollowed && actions}
+        <Column gap="md" style={styles.content}>
+          {session?.problem && isDisconnected(session) && (
+            <ProblemCard
+              problem={session.problem}
+              transport={session.transport}
+              onRetry={() => guest.retryConnection()}
+            />
+          )}
+          <UndeliveredEntryCards />
+          {!isConnected && (isFollowed || isUnfinished) && actions}
+          <SeatChooser />
+          {isConnected && actions}
+        </Column>
       </BottomSheet>
       {dialog === 'leave' && (
         <Dialog
@@ -128,3 +133,5 @@ function LocalCopyDialog({ onCancel }: { onCancel(): void }): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingTop: SPACING.md } });

@@ -10,15 +10,9 @@ import { useOpenScoreScreen } from '../useOpenScoreScreen';
 import { describeFollowing, isDisconnected, isFollowing } from './describeFollowing';
 import { StatusStrip } from './StatusStrip';
 
-const LIVE_DETAILS = {
-  playing: '',
-  endConditionMet: ' · the host ends the game',
-  ended: ' · waiting for the next game',
-};
-
 interface GuestStripProps {
   gameId: string;
-  phase: keyof typeof LIVE_DETAILS;
+  phase: 'playing' | 'endConditionMet' | 'ended';
   hasSeatLink: boolean;
   /** The screen lists the undelivered entries itself. */
   areEntriesListed: boolean;
@@ -62,10 +56,15 @@ export function GuestStrip({
     return <StatusStrip {...shared} message={message} icon={CircleAlert} hint="Review" isWarning />;
   }
   if (isLive) {
+    const messagesByPhase = {
+      playing: describeFollowing(session).message,
+      endConditionMet: `Waiting for ${session.hostName} to end the game`,
+      ended: `Waiting for ${session.hostName}’s next game`,
+    };
     return (
       <StatusStrip
         {...shared}
-        message={`${describeFollowing(session).message}${LIVE_DETAILS[phase]}`}
+        message={messagesByPhase[phase]}
         hint={phase === 'playing' && !hasSeatLink ? 'Who are you?' : undefined}
       />
     );

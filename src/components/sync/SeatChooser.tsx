@@ -49,7 +49,7 @@ export function SeatChooser(): ReactNode {
       <Text variant="caption" color="textMuted">
         {linkedProfile
           ? `The result counts in ${linkedProfile.name}’s statistics on this phone.`
-          : 'Pick yourself and the result counts in your statistics.'}
+          : 'Pick yourself to count it in your statistics.'}
       </Text>
       {link && profiles.length > 1 && (
         <>

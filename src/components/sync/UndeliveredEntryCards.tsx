@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useState, type ReactNode } from 'react';
 
 import type { RejectedEntry, UndeliveredEntry } from '../../sync/status';
-import { useSync, useUndeliveredEntries } from '../../sync/SyncContext';
+import { useGuestStatus, useSync, useUndeliveredEntries } from '../../sync/SyncContext';
 import { Dialog } from '../../ui/Dialog';
 import { formatCount } from '../../ui/format';
 import { Column, Row } from '../../ui/layout';
@@ -12,6 +12,7 @@ import { SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 import { useFeedback } from '../../ui/useFeedback';
 import { useGame } from '../GameContext';
+import { isFollowing } from './describeFollowing';
 import { describeRowChange } from './describeRowChange';
 import { NoticeActions } from './NoticeActions';
 import { NoticeCard } from './NoticeCard';
@@ -94,15 +95,17 @@ function PendingEntriesCard({ entries }: { entries: UndeliveredEntry[] }): React
   const { joinedGames } = useSync();
   const { checkResult } = useFeedback();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { session } = useGuestStatus();
   const countText = formatCount(entries.length, 'entry', 'entries');
   const isActive = game.status === 'active';
+  const isDeliveryExpected = isActive && session?.gameId === game.id && isFollowing(session);
   return (
     <NoticeCard
       icon={Hourglass}
       title={isActive ? `${countText} waiting to be sent` : `${countText} not counted`}
       message={
         isActive
-          ? 'Saved on this phone until the host is back.'
+          ? 'Saved here until the host is back.'
           : 'The game ended before the host heard from this phone.'
       }
     >
@@ -121,7 +124,9 @@ function PendingEntriesCard({ entries }: { entries: UndeliveredEntry[] }): React
           }),
         )}
       </Column>
-      <NoticeActions actions={[{ label: 'Discard', onPress: () => setIsConfirming(true) }]} />
+      {!isDeliveryExpected && (
+        <NoticeActions actions={[{ label: 'Discard', onPress: () => setIsConfirming(true) }]} />
+      )}
       {isConfirming && (
         <Dialog
           title={`Discard ${countText}?`}

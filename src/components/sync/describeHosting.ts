@@ -11,7 +11,7 @@ export function describeHosting({ guests, problem, hasWriteFailure }: HostedSess
   }
   if (problem) {
     const { title, icon } = describeProblem(problem);
-    return { message: `${title} — guests can’t connect`, icon, isWarning: true };
+    return { message: `Not live · ${title}`, icon, isWarning: true };
   }
   if (guests.length === 0) return { message: 'Live · no guests yet' };
   const connectedCount = guests.filter(({ isConnected }) => isConnected).length;

@@ -57,7 +57,7 @@ const DESCRIPTIONS: Record<GuestProblem, ProblemDescription> = {
   bluetoothOff: {
     icon: BluetoothOff,
     title: 'Bluetooth is off',
-    message: 'Turn it on and try again, or use a Wi-Fi code.',
+    message: 'Turn it on in your phone’s settings, then try again.',
     isTransportSpecific: true,
   },
   locationOff: {

@@ -17,8 +17,10 @@ export function HomeSessionStrip(): ReactNode {
   const hostedSession = useHostStatus().session;
   const guestSession = useGuestStatus().session;
   const followedSession = guestSession && isFollowing(guestSession) ? guestSession : null;
+  const followedGame = useQuery(() => followedSession && games.getGame(followedSession.gameId));
+  const isPlaying = followedGame?.ok && followedGame.value.state.game.status === 'active';
   const undeliveredGameId = useQuery(selectUndeliveredGameIds).find(
-    (gameId) => gameId !== followedSession?.gameId,
+    (gameId) => !isPlaying || gameId !== followedSession?.gameId,
   );
 
   function openGame(gameId: string): void {
@@ -35,7 +37,7 @@ export function HomeSessionStrip(): ReactNode {
   if (undeliveredGameId) {
     return (
       <StatusStrip
-        message="Some entries didn’t reach the host"
+        message="Some entries weren’t counted"
         icon={CircleAlert}
         hint="Review"
         isWarning
@@ -43,7 +45,8 @@ export function HomeSessionStrip(): ReactNode {
       />
     );
   }
-  if (!followedSession) return null;
+  // A host who leaves after the last game is no cause for a warning.
+  if (!followedSession || (!isPlaying && followedSession.state !== 'connected')) return null;
   const { gameId } = followedSession;
   return <StatusStrip {...describeFollowing(followedSession)} onPress={() => openGame(gameId)} />;
 }

@@ -30,7 +30,7 @@ export function InvitationCard({ address, hostName }: InvitationCardProps): Reac
           {hostName}
         </Text>
         <Text color="textMuted" align="center" style={styles.instruction}>
-          On a nearby phone, tap {joinLabel}, choose Bluetooth and pick this name.
+          Tap {joinLabel} on a nearby phone, then Bluetooth and this name.
         </Text>
       </Card>
     );

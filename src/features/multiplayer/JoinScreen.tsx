@@ -1,3 +1,4 @@
+import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactNode } from 'react';
 
 import { isFollowing } from '../../components/sync/describeFollowing';
@@ -7,6 +8,7 @@ import { JOIN_CODE_LENGTH, normalizeJoinCode } from '../../sync/transport/joinCo
 import type { HostAddress, TransportKind } from '../../sync/transport/types';
 import { Button } from '../../ui/Button';
 import { CodeField } from '../../ui/CodeField';
+import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -95,16 +97,17 @@ export function JoinScreen(): ReactNode {
       {!scan.problem && (
         <OwnNameField input={nameInput} onSubmit={isWifi ? joinWithCode : undefined} />
       )}
-      {isWifi && (
-        <Text variant="caption" color="textMuted">
-          The host finds the code under Play together, in their game’s menu. Both phones need to be
-          on the same Wi-Fi.
-        </Text>
-      )}
       {session && isFollowing(session) && (
         <Text variant="caption" color="textMuted">
           {`Joining another game leaves ${session.hostName}’s. It stays in your History.`}
         </Text>
+      )}
+      {isWifi && !problem && (
+        <EmptyState
+          icon={Wifi}
+          title="Ask the host for the code"
+          message="It’s under Play together in their game’s menu. Be on the same network."
+        />
       )}
       {!isWifi && !scan.problem && <NearbyHostList scan={scan} onJoin={joinHost} />}
     </Screen>

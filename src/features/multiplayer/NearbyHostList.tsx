@@ -28,7 +28,7 @@ export function NearbyHostList({ scan, onJoin }: NearbyHostListProps): ReactNode
       <EmptyState
         icon={isSettled ? SearchX : BluetoothSearching}
         title={isSettled ? 'No hosts nearby' : 'Looking for games…'}
-        message="The host opens their game’s menu, taps Play together and chooses Bluetooth."
+        message="Ask the host to open Play together in their game and choose Bluetooth."
       >
         {spinner}
       </EmptyState>

@@ -11,6 +11,9 @@ interface OwnNameFieldProps {
 export function OwnNameField({ input, onSubmit }: OwnNameFieldProps): ReactNode {
   return (
     <TextField
+      // Remounts with focus after a failed submit, because the keyboard can hide the field.
+      key={input.failedSubmitCount}
+      autoFocus={input.error !== null}
       label="Your name"
       placeholder="So the others know it’s you"
       value={input.name}

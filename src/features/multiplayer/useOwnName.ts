@@ -7,6 +7,7 @@ import { useFeedback } from '../../ui/useFeedback';
 export interface OwnNameInput {
   name: string;
   error: string | null;
+  failedSubmitCount: number;
   setName(name: string): void;
   /** Stores the name for the next session. Returns null if it is invalid or cannot be stored. */
   submitName(): string | null;
@@ -18,9 +19,11 @@ export function useOwnName(defaultName = ''): OwnNameInput {
   const { checkResult } = useFeedback();
   const [name, setName] = useState(() => settings.getSettings().guestName || defaultName);
   const [error, setError] = useState<string | null>(null);
+  const [failedSubmitCount, setFailedSubmitCount] = useState(0);
   return {
     name,
     error,
+    failedSubmitCount,
     setName(nextName) {
       setName(nextName);
       setError(null);
@@ -28,7 +31,10 @@ export function useOwnName(defaultName = ''): OwnNameInput {
     submitName() {
       const failure = validatePlayerName(name, []);
       setError(failure?.message ?? null);
-      if (failure) return null;
+      if (failure) {
+        setFailedSubmitCount(failedSubmitCount + 1);
+        return null;
+      }
       const validName = normalizeName(name);
       return checkResult(settings.updateSetting('guestName', validName)) ? validName : null;
     },
