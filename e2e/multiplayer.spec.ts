@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { addPlayers, getControl, tapButtons } from './support/actions';
+import { addPlayers, getControl } from './support/actions';
 import {
   disconnectDevice,
   enterPoints,
   joinHost,
   openPeer,
   startHosting,
+  tapInTab,
   type TransportLabel,
 } from './support/multiplayer';
 import { openApp } from './support/openApp';
@@ -15,11 +16,11 @@ import { expect, test } from './support/test';
 /** Returns the guest's tab, with both devices on the score screen of Ravi and Mia's game. */
 async function startJoinedGame(host: Page, transport: TransportLabel): Promise<Page> {
   await openApp(host, { device: 'host' });
-  await tapButtons(host, /^Any game/);
+  await tapInTab(host, /^Any game/);
   await addPlayers(host, ['Ravi', 'Mia']);
-  await tapButtons(host, 'Start', 'Add round', '5', 'Next: Mia', '7', 'Done');
+  await tapInTab(host, 'Start', 'Add round', '5', 'Next: Mia', '7', 'Done');
   const joinCode = await startHosting(host, transport);
-  await tapButtons(host, 'Back to scores');
+  await tapInTab(host, 'Back to scores');
   const guest = await openPeer(host, { device: 'guest' });
   await joinHost(guest, host, 'Mia', joinCode);
   return guest;
@@ -27,7 +28,7 @@ async function startJoinedGame(host: Page, transport: TransportLabel): Promise<P
 
 async function reloadGame(page: Page): Promise<void> {
   await page.reload();
-  await tapButtons(page, /^Resume/);
+  await tapInTab(page, /^Resume/);
 }
 
 for (const transport of ['Wi-Fi', 'Bluetooth'] as const) {
@@ -41,9 +42,9 @@ for (const transport of ['Wi-Fi', 'Bluetooth'] as const) {
       await enterPoints(host, 'Ravi, round 1', 13);
       await expect(guest.getByLabel('Ravi’s total, 13')).toBeVisible();
 
-      await tapButtons(host, 'Menu', 'End game', 'Finish');
+      await tapInTab(host, 'Menu', 'End game', 'Finish');
       await expect(getControl(guest, 'Results', 'heading')).toBeVisible();
-      await tapButtons(host, 'Rematch');
+      await tapInTab(host, 'Rematch');
       await expect(guest.getByLabel('Mia’s total, 0')).toBeVisible();
     });
 
@@ -85,7 +86,7 @@ test('the join code field stays in view above a keyboard', async ({ page }) => {
   await openApp(page);
   // A 320x568 display has this much left above its keyboard.
   await page.setViewportSize({ width: 320, height: 315 });
-  await tapButtons(page, 'Join');
+  await tapInTab(page, 'Join');
   await page.keyboard.type('o4b-jng');
 
   await expect(page.getByLabel('Join code')).toHaveValue('04BJNG');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { getControl, resumeGame, tapButtons } from '../support/actions';
+import { getControl, resumeGame } from '../support/actions';
 import {
   disconnectDevice,
   enterPoints,
@@ -11,6 +11,7 @@ import {
   selectTransport,
   setConditions,
   startHosting,
+  tapInTab,
   type TransportLabel,
 } from '../support/multiplayer';
 import type { ScreenState } from '../support/screenStates';
@@ -18,8 +19,9 @@ import type { ScreenState } from '../support/screenStates';
 const LONG_NAME = 'Maximiliana Wolkenstein';
 const UNUSED_JOIN_CODE = '04BJNG';
 
-function waitForText(page: Page, text: string | RegExp): Promise<void> {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
+async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.bringToFront();
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
 /** `open` starts on the score screen of the sample's custom game. */
@@ -30,6 +32,7 @@ function createHostState(name: string, open: ScreenState['open']): ScreenState {
     async open(host) {
       await resumeGame(host, 'Any game');
       await open(host);
+      await host.bringToFront();
     },
   };
 }
@@ -57,8 +60,9 @@ function createGuestState(
     async open(guest) {
       const { host, joinCode } = await openHost(guest);
       await joinHost(guest, host, 'Ellie', joinCode);
-      await tapButtons(host, 'Back to scores');
+      await tapInTab(host, 'Back to scores');
       await open(guest, host);
+      await guest.bringToFront();
     },
   };
 }
@@ -68,7 +72,7 @@ function createScanState(name: string, text: string, bluetooth?: string): Screen
     name: `join, ${name}`,
     parameters: bluetooth ? { bluetooth } : {},
     async open(page) {
-      await tapButtons(page, 'Join');
+      await tapInTab(page, 'Join');
       await selectTransport(page, 'Bluetooth');
       await waitForText(page, text);
     },
@@ -92,10 +96,10 @@ async function queueEntry(guest: Page): Promise<void> {
 }
 
 export const screenStates: ScreenState[] = [
-  createHostState('setup', (host) => tapButtons(host, 'Menu', 'Play together')),
+  createHostState('setup', (host) => tapInTab(host, 'Menu', 'Play together')),
   createHostState('no Wi-Fi', async (host) => {
     await setConditions(host, { hasWifi: false });
-    await tapButtons(host, 'Menu', 'Play together', 'Start hosting');
+    await tapInTab(host, 'Menu', 'Play together', 'Start hosting');
     await waitForText(host, 'No Wi-Fi');
   }),
   createHostState('Bluetooth', async (host) => void (await startHosting(host, 'Bluetooth'))),
@@ -111,24 +115,33 @@ export const screenStates: ScreenState[] = [
   }),
   createHostState('request above a sheet', async (host) => {
     const joinCode = await startHosting(host);
-    await tapButtons(host, 'Back to scores', 'Add round');
+    await tapInTab(host, 'Back to scores', 'Add round');
     await requestJoin(await openPeer(host, { device: 'guest' }), 'Elena', joinCode);
     await waitForText(host, 'wants to join');
   }),
   createHostState('scores', async (host) => {
     await hostOneGuest(host);
-    await tapButtons(host, 'Back to scores');
+    await tapInTab(host, 'Back to scores');
   }),
   createHostState('ending with a guest away', async (host) => {
     await disconnectDevice((await hostOneGuest(host)).guest);
-    await tapButtons(host, 'Back to scores', 'Menu', 'End game');
+    await tapInTab(host, 'Back to scores', 'Menu', 'End game');
   }),
   createHostState('Home', async (host) => {
     await startHosting(host);
-    await tapButtons(host, 'Back to scores', 'Back');
+    await tapInTab(host, 'Back to scores', 'Back');
   }),
+  ...['Golf', 'Yahtzee', 'Farkle', 'Qwixx'].map((gameName): ScreenState => ({
+    name: `host, ${gameName}`,
+    sample: 'small',
+    async open(host) {
+      await resumeGame(host, gameName);
+      await startHosting(host);
+      await tapInTab(host, 'Back to scores');
+    },
+  })),
 
-  { name: 'join, code', open: (page) => tapButtons(page, 'Join') },
+  { name: 'join, code', open: (page) => tapInTab(page, 'Join') },
   createCodeFailureState('wrong code', '04BJNH', 'No game found with that code'),
   createCodeFailureState('no Wi-Fi', UNUSED_JOIN_CODE, 'No Wi-Fi', 'off'),
   createCodeFailureState('network denied', UNUSED_JOIN_CODE, 'Can’t reach the host', 'denied'),
@@ -140,7 +153,7 @@ export const screenStates: ScreenState[] = [
     name: 'join, nearby host',
     async open(guest) {
       await openHost(guest, 'Bluetooth');
-      await tapButtons(guest, 'Join');
+      await tapInTab(guest, 'Join');
       await selectTransport(guest, 'Bluetooth');
       await waitForText(guest, 'Nearby games');
     },
@@ -157,37 +170,37 @@ export const screenStates: ScreenState[] = [
     async open(guest) {
       const { host, joinCode } = await openHost(guest);
       await requestJoin(guest, 'Elena', joinCode);
-      await tapButtons(host, 'Decline Elena');
+      await tapInTab(host, 'Decline Elena');
       await waitForText(guest, 'The host declined');
     },
   },
 
   createGuestState('choosing a player', async (guest) => {
-    await tapButtons(guest, /^Live with/);
+    await tapInTab(guest, /^Live with/);
     await getControl(guest, 'Elena', 'radio').tap();
   }),
   createGuestState('disconnected', queueEntry),
   createGuestState('waiting entries', async (guest) => {
     await queueEntry(guest);
-    await tapButtons(guest, /^Disconnected/);
+    await tapInTab(guest, /^Disconnected/);
   }),
   createGuestState('rejected entry', async (guest, host) => {
     await queueEntry(guest);
     await enterPoints(host, 'Maya, round 2', 19);
     await reconnectDevice(guest);
-    await tapButtons(guest, '1 entry wasn’t counted');
+    await tapInTab(guest, '1 entry wasn’t counted');
   }),
   createGuestState('removed', async (guest, host) => {
-    await tapButtons(host, /^Live/, 'Remove Ellie', 'Remove');
+    await tapInTab(host, /^Live/, 'Remove Ellie', 'Remove');
     await waitForText(guest, 'removed you');
   }),
   createGuestState('host stopped', async (guest, host) => {
-    await tapButtons(host, /^Live/, 'Stop', 'Stop hosting');
-    await tapButtons(guest, /stopped hosting/);
+    await tapInTab(host, /^Live/, 'Stop', 'Stop hosting');
+    await tapInTab(guest, /stopped hosting/);
   }),
   createGuestState('results with a late entry', async (guest, host) => {
     await queueEntry(guest);
-    await tapButtons(host, 'Menu', 'End game', 'Finish');
+    await tapInTab(host, 'Menu', 'End game', 'Finish');
     await reconnectDevice(guest);
     await waitForText(guest, 'Your entry wasn’t counted');
   }),

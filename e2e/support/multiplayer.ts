@@ -17,6 +17,12 @@ export async function openPeer(page: Page, options: OpenAppOptions): Promise<Pag
   return peer;
 }
 
+/** Activates the tab first, because Chromium renders a background tab about once a second. */
+export async function tapInTab(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  await page.bringToFront();
+  await tapButtons(page, ...names);
+}
+
 export function selectTransport(page: Page, transport: TransportLabel): Promise<void> {
   return tap(getControl(page, transport, 'radio'));
 }
@@ -41,7 +47,7 @@ export async function requestJoin(
   name: string,
   joinCode: string | null,
 ): Promise<void> {
-  await tapButtons(guest, 'Join');
+  await tapInTab(guest, 'Join');
   await guest.getByLabel('Your name').fill(name);
   if (joinCode === null) await selectTransport(guest, 'Bluetooth');
   else await guest.getByLabel('Join code').fill(joinCode);
@@ -55,7 +61,7 @@ export async function joinHost(
   joinCode: string | null,
 ): Promise<void> {
   await requestJoin(guest, name, joinCode);
-  await tapButtons(host, `Let in ${name}`);
+  await tapInTab(host, `Let in ${name}`);
   await getControl(guest, /^Live with/).waitFor();
 }
 
@@ -75,6 +81,6 @@ export function reconnectDevice(page: Page): Promise<void> {
 
 /** Enters `points` in the custom game's cell whose accessible name starts with `cellName`. */
 export async function enterPoints(page: Page, cellName: string, points: number): Promise<void> {
-  await tapButtons(page, new RegExp(`^${cellName},`), ...String(points), /^(Next: .*|Done)$/);
+  await tapInTab(page, new RegExp(`^${cellName},`), ...String(points), /^(Next: .*|Done)$/);
   if (await getControl(page, 'Close').isVisible()) await tapButtons(page, 'Close');
 }

@@ -27,7 +27,6 @@ export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
 
 declare global {
   // React Navigation reads this namespace to type `useNavigation`.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends RootRoutes {}

@@ -27,7 +27,7 @@ export function tapAndDeliver(name: string | RegExp, role?: string) {
 }
 
 /** Returns the app's services, and a factory of devices that run the sessions without screens. */
-export async function createNetwork(conditions = {}) {
+async function createNetwork(conditions = {}) {
   const createConnectivity = createFakeDeviceFactory();
   const services = await createFakeServices({
     connectivity: createConnectivity('app', conditions),

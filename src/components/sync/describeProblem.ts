@@ -13,7 +13,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { MAX_GUEST_COUNT } from '../../sync/host/Admission';
 import type { GuestProblem } from '../../sync/status';
 
-export interface ProblemDescription {
+interface ProblemDescription {
   icon: LucideIcon;
   title: string;
   message: string;

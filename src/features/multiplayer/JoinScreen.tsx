@@ -10,6 +10,7 @@ import { Button } from '../../ui/Button';
 import { CodeField } from '../../ui/CodeField';
 import { EmptyState } from '../../ui/EmptyState';
 import { Header } from '../../ui/Header';
+import { useIsShortScreen } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { JoinProgress } from './JoinProgress';
@@ -102,14 +103,15 @@ export function JoinScreen(): ReactNode {
           {`Joining another game leaves ${session.hostName}’s. It stays in your History.`}
         </Text>
       )}
-      {isWifi && !problem && (
-        <EmptyState
-          icon={Wifi}
-          title="Ask the host for the code"
-          message="It’s under Play together in their game’s menu. Be on the same network."
-        />
-      )}
+      {isWifi && !problem && <JoinCodeHint />}
       {!isWifi && !scan.problem && <NearbyHostList scan={scan} onJoin={joinHost} />}
     </Screen>
   );
+}
+
+function JoinCodeHint(): ReactNode {
+  const isShort = useIsShortScreen();
+  const message = 'It’s under Play together in their game’s menu. Be on the same network.';
+  if (isShort) return <Text color="textMuted">{`Ask the host for the code. ${message}`}</Text>;
+  return <EmptyState icon={Wifi} title="Ask the host for the code" message={message} />;
 }
