@@ -1,6 +1,6 @@
 import type { AccelerometerSample, AccelerometerService } from '../../src/platform/services';
 
-export interface FakeAccelerometer extends AccelerometerService {
+interface FakeAccelerometer extends AccelerometerService {
   emitSample(sample: AccelerometerSample): void;
   getListenerCount(): number;
 }

@@ -10,7 +10,7 @@ import { createRandom } from './random';
 const GAME_DURATION_MS = 50 * 60 * 1000;
 const ROUND_COUNT_WITHOUT_TARGET = 8;
 
-export interface GenerateGameOptions extends GameStateOptions {
+interface GenerateGameOptions extends GameStateOptions {
   seed: number;
   /** The fraction of a whole game to play. Defaults to 1 if `status` is `finished`, else 0.5. */
   progress?: number;

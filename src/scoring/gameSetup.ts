@@ -5,7 +5,7 @@ import type { Failure } from './result';
 import type { GameSetup, GameType } from './types';
 
 export const MAX_PLAYER_COUNT = 8;
-export const MAX_TITLE_LENGTH = 40;
+const MAX_TITLE_LENGTH = 40;
 
 export function getDefaultSetup(type: GameType): GameSetup {
   const { defaultSetup } = getGameDefinition(type);

@@ -11,7 +11,7 @@ import type { Player } from '../scoring/types';
 import type { GameStore } from './GameStore';
 import type { Storage } from './Storage';
 
-export type PlayerFields = Pick<Player, 'name' | 'color'>;
+type PlayerFields = Pick<Player, 'name' | 'color'>;
 
 export class PlayerStore {
   constructor(

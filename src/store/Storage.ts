@@ -9,7 +9,7 @@ const WRITE_FAILURE: Failure = {
 };
 
 /** A view of the database whose identity changes with each write, for use as a memoization key. */
-export interface StorageSnapshot {
+interface StorageSnapshot {
   runQuery<Value>(query: (database: Database) => Value): Value;
 }
 

@@ -16,7 +16,7 @@ const END_LABEL_PADDING = 16;
 const END_LABEL_CHARACTER_WIDTH = 13;
 const X_TICK_WIDTH = 40;
 
-export interface ChartSeries {
+interface ChartSeries {
   /** Drawn at the end of the line. */
   label: string;
   color: string;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { applyKey, evaluateExpression, type KeypadKey } from './expression';
 
-export interface KeypadInput {
+interface KeypadInput {
   expression: string;
   value: number | null;
   isEdited: boolean;

@@ -18,7 +18,7 @@ export function toParticipant({ id, name, color }: Player): Participant {
   return { playerId: id, displayName: name, color };
 }
 
-export interface NewPlayerInput {
+interface NewPlayerInput {
   name: string;
   error: string | null;
   setName(name: string): void;

@@ -7,7 +7,7 @@ export const DEFAULT_FARKLE_ENTRY_THRESHOLD = 500;
 export const FARKLE_TARGET_RANGE = { minimum: 5000, maximum: 20_000, step: 500 };
 export const DEFAULT_FARKLE_TARGET = 10_000;
 
-export interface FarkleCombination {
+interface FarkleCombination {
   label: string;
   /** The faces of an example roll. */
   dice: number[];
