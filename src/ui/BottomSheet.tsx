@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from './Button';
 import { Column, Row } from './layout';
@@ -30,7 +31,9 @@ interface BottomSheetProps {
 export function BottomSheet(props: BottomSheetProps): ReactNode {
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <ModalLayer placement="bottom" onDismiss={props.onClose}>
+        <SheetPanel {...props} />
+      </ModalLayer>
     </Portal>
   );
 }
@@ -49,11 +52,13 @@ function SheetPanel({
   const progress = useOverlayProgress();
   const dragDistance = useSharedValue(0);
 
+  const closeSheet = useLatestCallback(onClose);
+
   const dragGesture = Gesture.Pan()
     .activeOffsetY(SPACING.md)
     .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
+      if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(closeSheet);
       dragDistance.set(withSpring(0));
     });
 
@@ -66,44 +71,42 @@ function SheetPanel({
   };
 
   return (
-    <ModalLayer progress={progress} placement="bottom" onDismiss={onClose}>
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, insetStyle, positionStyle]}
-      >
-        <GestureDetector gesture={dragGesture}>
-          <View collapsable={false} style={styles.header}>
-            <View style={styles.handle} />
-            <Row gap="xs">
-              <Column fill>
-                <Text variant="heading" role="heading" numberOfLines={2}>
-                  {title}
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={closeSheet}
+      style={[styles.panel, insetStyle, positionStyle]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handle} />
+          <Row gap="xs">
+            <Column fill>
+              <Text variant="heading" role="heading" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="caption" color="textMuted">
+                  {subtitle}
                 </Text>
-                {subtitle !== undefined && (
-                  <Text variant="caption" color="textMuted">
-                    {subtitle}
-                  </Text>
-                )}
-              </Column>
-              {headerAction}
-              <Button label="Close" variant="plain" size="small" onPress={onClose} />
-            </Row>
-          </View>
-        </GestureDetector>
-        <ScrollView
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </Animated.View>
-    </ModalLayer>
+              )}
+            </Column>
+            {headerAction}
+            <Button label="Close" variant="plain" size="small" onPress={closeSheet} />
+          </Row>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        style={styles.scroll}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
   );
 }
 

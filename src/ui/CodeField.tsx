@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { Column } from './layout';
 import { SectionLabel } from './SectionLabel';
 import { Text } from './Text';
@@ -78,11 +79,7 @@ export function CodeField({ label, value, length, error, ...props }: CodeFieldPr
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
-      {error !== null && (
-        <Text variant="caption" weight="semibold" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      )}
+      {error !== null && <FieldError message={error} />}
     </Column>
   );
 }

@@ -29,7 +29,9 @@ interface DialogProps {
 export function Dialog(props: DialogProps): ReactNode {
   return (
     <Portal>
-      <DialogPanel {...props} />
+      <ModalLayer placement="center" onDismiss={props.onCancel}>
+        <DialogPanel {...props} />
+      </ModalLayer>
     </Portal>
   );
 }
@@ -49,35 +51,33 @@ function DialogPanel({
     transform: [{ scale: 0.92 + 0.08 * progress.get() }],
   }));
   return (
-    <ModalLayer progress={progress} placement="center" onDismiss={onCancel}>
-      <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onCancel}
-        style={[styles.panel, appearanceStyle]}
-      >
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-          <Column gap="sm">
-            <Text variant="heading" role="heading" align="center">
-              {title}
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onCancel}
+      style={[styles.panel, appearanceStyle]}
+    >
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <Column gap="sm">
+          <Text variant="heading" role="heading" align="center">
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text color="textMuted" align="center">
+              {message}
             </Text>
-            {message !== undefined && (
-              <Text color="textMuted" align="center">
-                {message}
-              </Text>
-            )}
-          </Column>
-          {children}
-          <Column gap="sm">
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-          </Column>
-        </ScrollView>
-      </Animated.View>
-    </ModalLayer>
+          )}
+        </Column>
+        {children}
+        <Column gap="sm">
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        </Column>
+      </ScrollView>
+    </Animated.View>
   );
 }
 

@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -15,10 +16,12 @@ import { OVERLAY_EXIT_DURATION_MS, useIsOverlayClosing } from './OverlayHost';
 import { MOTION_DURATION_MS } from './theme';
 import { createThemedStyles } from './ThemeProvider';
 
-/** Returns a value that animates from 0 to 1 as an overlay opens, and back as it closes. */
-export function useOverlayProgress(): SharedValue<number> {
+const INITIAL_BACKDROP_OPACITY = 0.3;
+
+/** Returns a value that animates to 1 as an overlay opens, and to 0 as it closes. */
+export function useOverlayProgress(initialValue = 0): SharedValue<number> {
   const isClosing = useIsOverlayClosing();
-  const progress = useSharedValue(useIsReduceMotionEnabled() ? 1 : 0);
+  const progress = useSharedValue(useIsReduceMotionEnabled() ? 1 : initialValue);
   useEffect(() => {
     if (isClosing) progress.set(withTiming(0, { duration: OVERLAY_EXIT_DURATION_MS }));
     else if (progress.get() < 1) {
@@ -29,7 +32,6 @@ export function useOverlayProgress(): SharedValue<number> {
 }
 
 interface ModalLayerProps {
-  progress: SharedValue<number>;
   placement: 'bottom' | 'center';
   /** Called for a press on the backdrop and for Android's back press. */
   onDismiss(): void;
@@ -37,29 +39,28 @@ interface ModalLayerProps {
 }
 
 /** The backdrop and keyboard avoidance that sheets and dialogs share. */
-export function ModalLayer({
-  progress,
-  placement,
-  onDismiss,
-  children,
-}: ModalLayerProps): ReactNode {
+export function ModalLayer({ placement, onDismiss, children }: ModalLayerProps): ReactNode {
   const styles = useStyles();
   const { system } = useServices();
   const isClosing = useIsOverlayClosing();
+  const isFocused = useIsFocused();
+  // The backdrop answers the tap at once and fades in on the UI thread while the panel mounts.
+  const hasPanel = useDeferredValue(true, false);
+  const progress = useOverlayProgress(INITIAL_BACKDROP_OPACITY);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const handleBackdropPress = useDoubleTapGuard(onDismiss);
 
   const handleBackPress = useEffectEvent(onDismiss);
   useEffect(() => {
-    if (!isClosing) return system.subscribeToBackPress(() => handleBackPress());
-  }, [system, isClosing]);
+    if (isFocused && !isClosing) return system.subscribeToBackPress(() => handleBackPress());
+  }, [system, isFocused, isClosing]);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, styles[placement]]}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]} aria-hidden>
         <Pressable style={styles.backdrop} onPress={handleBackdropPress} tabIndex={-1} />
       </Animated.View>
-      {children}
+      {hasPanel && children}
     </KeyboardAvoidingView>
   );
 }

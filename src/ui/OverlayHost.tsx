@@ -1,5 +1,14 @@
-import { createContext, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { useRequiredContext } from '../platform/useRequiredContext';
 import { useIsReduceMotionEnabled } from './motion';
@@ -48,6 +57,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   });
 
   const topOverlay = overlays.findLast((overlay) => !overlay.isClosing);
+  useBackGestureLock(topOverlay !== undefined);
   return (
     <RegistryContext value={registry}>
       <View style={styles.content} aria-hidden={topOverlay !== undefined} collapsable={false}>
@@ -67,10 +77,23 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+/** The iOS back swipe would leave the screen and discard the input of an open sheet. */
+function useBackGestureLock(isLocked: boolean): void {
+  // Undefined on the recovery and error screens.
+  const navigation = use(NavigationContext);
+  useEffect(() => {
+    if (!isLocked || Platform.OS !== 'ios') return;
+    navigation?.setOptions({ gestureEnabled: false });
+    return () => navigation?.setOptions({ gestureEnabled: true });
+  }, [navigation, isLocked]);
+}
+
 /** Renders `children` in the enclosing screen's `OverlayHost`, with that host's contexts. */
 export function Portal({ children }: { children: ReactNode }): null {
   const registry = useRequiredContext(RegistryContext, 'OverlayHost');
   const id = useId();
+  // An overlay's keyboard avoidance sees only a keyboard that opens after it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   useLayoutEffect(() => registry.showOverlay(id, children), [registry, id, children]);
   useLayoutEffect(() => () => registry.closeOverlay(id), [registry, id]);
   return null;

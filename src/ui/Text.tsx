@@ -78,6 +78,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={VARIANTS[variant].maxScale}
+      // Unlike View, Text does not map `aria-live` on Android.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[
         sizeStyles[variant],

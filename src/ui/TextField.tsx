@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { FieldError } from './FieldError';
 import { FONT_FAMILIES } from './fonts';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { SectionLabel } from './SectionLabel';
-import { Text } from './Text';
 import { RADII, SPACING } from './theme';
 import { createThemedStyles, useTheme } from './ThemeProvider';
 
@@ -25,11 +25,22 @@ export function TextField({
   icon,
   error,
   trailing,
+  value,
+  onChangeText,
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  // Inside a portal, `value` arrives one commit late, and TextInput would revert the keystroke.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
   return (
     <Column gap="sm">
       {!isLabelHidden && <SectionLabel>{label}</SectionLabel>}
@@ -42,17 +53,18 @@ export function TextField({
           selectionColor={colors.accent}
           maxFontSizeMultiplier={1.8}
           {...props}
+          value={text}
+          onChangeText={(nextText) => {
+            setText(nextText);
+            onChangeText?.(nextText);
+          }}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={styles.input}
         />
         {trailing}
       </Row>
-      {error ? (
-        <Text variant="caption" weight="semibold" color="danger" role="alert" aria-live="polite">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
     </Column>
   );
 }

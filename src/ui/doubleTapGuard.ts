@@ -1,5 +1,6 @@
 import { createContext } from 'react';
 import type { GestureResponderEvent } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useRequiredContext } from '../platform/useRequiredContext';
 
@@ -40,8 +41,9 @@ export function useDoubleTapGuard(
   isRepeatable = false,
 ): (event: GestureResponderEvent) => void {
   const guard = useRequiredContext(DoubleTapGuardContext, 'DoubleTapGuardContext');
-  return ({ nativeEvent, timeStamp }) => {
+  // Stable, so that a control does not render again only because `onPress` is a new closure.
+  return useLatestCallback(({ nativeEvent, timeStamp }: GestureResponderEvent) => {
     const press = { x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: timeStamp, isRepeatable };
     if (guard.acceptPress(press)) onPress();
-  };
+  });
 }

@@ -9,6 +9,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import { useRequiredContext } from '../../../platform/useRequiredContext';
 import { useTimingTransition } from '../../../ui/motion';
@@ -50,10 +51,10 @@ export function HoleSwipeProvider({
     offset.set(withSequence(jump, withTiming(0, { duration })));
   }, [hole, offset, duration]);
 
-  function endSwipe(translationX: number): void {
+  const endSwipe = useLatestCallback((translationX: number) => {
     offset.set(withTiming(0, { duration }));
     if (Math.abs(translationX) >= SWIPE_DISTANCE) onSelectHole(hole - Math.sign(translationX));
-  }
+  });
 
   return <HoleSwipeContext value={{ offset, endSwipe }}>{children}</HoleSwipeContext>;
 }
