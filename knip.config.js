@@ -11,8 +11,6 @@ module.exports = {
     'bench/figures/*.ts',
     'bench/tapScenarios/*.ts',
   ],
-  // Knip enables this plugin by itself only when @babel/core is a direct dependency.
-  babel: true,
   ignoreDependencies: [
     // Knip assumes that every Expo app uses over-the-air updates.
     'expo-updates',
