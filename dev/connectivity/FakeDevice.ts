@@ -3,7 +3,7 @@ import { Emitter } from './Emitter';
 import type { BusMessage, BusPort, MessageBus } from './messageBus';
 
 /** A connect to an address that no device has is refused after this long. */
-const NO_ANSWER_TIMEOUT_MS = 1500;
+const REFUSAL_TIMEOUT_MS = 1500;
 
 /** One end of an ordered channel between two devices. Both ends emit `close`. */
 export interface FakeLink {
@@ -49,7 +49,7 @@ export class FakeDevice {
   connect(address: string, service: string, onResult: (link: FakeLink | null) => void): void {
     if (!this.conditions.isInRange) return;
     const linkId = createRandomId();
-    const timer = setTimeout(() => settleConnect(false), NO_ANSWER_TIMEOUT_MS);
+    const timer = setTimeout(() => settleConnect(false), REFUSAL_TIMEOUT_MS);
     const settleConnect = (isAccepted: boolean): void => {
       clearTimeout(timer);
       this.pendingConnects.delete(linkId);
@@ -79,7 +79,7 @@ export class FakeDevice {
   private handleMessage(message: BusMessage): void {
     if (!this.canTransmit(message)) return;
     if (message.type === 'connect') {
-      if (message.address === this.address) this.answerConnect(message.linkId, message.service);
+      if (message.address === this.address) this.handleConnect(message.linkId, message.service);
     } else if (message.type === 'accept' || message.type === 'refuse') {
       this.pendingConnects.get(message.linkId)?.(message.type === 'accept');
     } else if (message.type === 'data') {
@@ -91,7 +91,7 @@ export class FakeDevice {
     }
   }
 
-  private answerConnect(linkId: string, service: string): void {
+  private handleConnect(linkId: string, service: string): void {
     const isReachable = getMedium(service) === 'ble' || this.conditions.hasWifi;
     const acceptLink = isReachable ? this.services.get(service) : undefined;
     this.postMessage({ type: acceptLink ? 'accept' : 'refuse', linkId });

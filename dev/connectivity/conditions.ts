@@ -5,7 +5,7 @@ export interface Conditions {
   hasWifi: boolean;
   /** If false, TCP connects fail with "No route to host", as after a denial on iOS. */
   isLocalNetworkAllowed: boolean;
-  /** If false, the device's links go silent without a close event, and it reaches no one. */
+  /** If false, the device's links drop every message without a close event, and no connect completes. */
   isInRange: boolean;
   /** The most bytes in one TCP data event. */
   tcpChunkByteCount: number;

@@ -10,7 +10,7 @@ export interface FakeConnectivity extends ConnectivityServices {
   setConditions(changes: Partial<Conditions>): void;
   /** Closes every TCP and BLE link, with a close event at both ends. Listeners keep running. */
   dropLinks(): void;
-  /** Drops the links and leaves the bus for good, as when the system ends the app. */
+  /** Drops the links and leaves the bus permanently, as when the system ends the app. */
   shutDown(): void;
 }
 

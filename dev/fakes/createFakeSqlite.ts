@@ -11,8 +11,6 @@ export interface FakeSqlite extends SqliteService {
   /** Makes each statement whose SQL matches `pattern` throw until `clearFailures` is called. */
   failStatements(pattern: RegExp, error?: Error): void;
   clearFailures(): void;
-  /** Returns the SQL of each statement that `action` executes. */
-  recordStatements(action: () => void): string[];
   exportBytes(): Uint8Array;
 }
 
@@ -34,7 +32,6 @@ export async function createFakeSqlite({
   let openClientCount = 0;
   let openError: Error | null = null;
   let statementFailure: { pattern: RegExp; error: Error } | null = null;
-  let recordedSql: string[] | null = null;
 
   function exportBytes(): Uint8Array {
     return connection?.exportBytes() ?? storedBytes;
@@ -56,7 +53,6 @@ export async function createFakeSqlite({
       connection ??= createSqlJsClient(sqlJs, storedBytes);
       openClientCount += 1;
       const client = interceptStatements(connection, ({ sql }, execute) => {
-        recordedSql?.push(sql);
         if (statementFailure?.pattern.test(sql)) throw statementFailure.error;
         return execute();
       });
@@ -73,16 +69,6 @@ export async function createFakeSqlite({
     clearFailures() {
       openError = null;
       statementFailure = null;
-    },
-    recordStatements(action) {
-      const statements: string[] = [];
-      recordedSql = statements;
-      try {
-        action();
-      } finally {
-        recordedSql = null;
-      }
-      return statements;
     },
   };
 }

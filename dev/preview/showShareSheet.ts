@@ -14,7 +14,7 @@ function createElement<Tag extends keyof HTMLElementTagNameMap>(
   return Object.assign(document.createElement(tag), properties);
 }
 
-/** Stands in for the system share sheet. Resolves when the user closes it. */
+/** Simulates the system share sheet. Resolves when the user closes it. */
 export function showShareSheet({ name, content, title, type }: ShareSheetFile): Promise<void> {
   const isText = typeof content === 'string';
   const blob = new Blob([isText ? content : new Uint8Array(content)], {
