@@ -14,7 +14,7 @@ async function renderScreenshots(filter = ''): Promise<void> {
   const states = loadCatalog().filter(({ title }) => title.includes(filter));
   if (states.length === 0) throw new Error(`No screen state's title contains "${filter}"`);
 
-  // An image from an earlier run must not stand in for a state that now fails.
+  // An image from an earlier run must not hide the failure of its state.
   for (const { feature } of states) {
     rmSync(`${SCREENSHOT_DIRECTORY}/${feature}`, { recursive: true, force: true });
   }

@@ -32,8 +32,8 @@ const STATUS_LABELS: Record<GameStatus, string> = {
 
 /** Text that a spreadsheet would evaluate gets a leading apostrophe. Numbers stay bare. */
 function serializeRows(rows: CsvRow[]): string {
-  const quotes = (value: unknown): boolean => typeof value === 'string';
-  return `${unparse(rows, { escapeFormulae: true, quotes })}\r\n`;
+  const isText = (value: unknown): boolean => typeof value === 'string';
+  return `${unparse(rows, { escapeFormulae: true, quotes: isText })}\r\n`;
 }
 
 function formatNotes({ players }: GameState, { cells }: ScorecardRow): string | null {

@@ -50,7 +50,7 @@ function createEnum<Value extends string>(values: readonly Value[]): MixedSchema
 }
 
 const integerSchema = number().integer().required();
-const idSchema = string().max(MAX_ID_LENGTH).required();
+export const idSchema = string().max(MAX_ID_LENGTH).required();
 const timestampSchema = integerSchema.min(0).max(MAX_TIMESTAMP);
 const colorSchema = string()
   .matches(/^#[0-9A-F]{6}$/i)

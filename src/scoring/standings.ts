@@ -31,7 +31,3 @@ export function sortByRank<Item extends RankedSeat>(standings: readonly Item[]):
     (first, second) => getSortKey(first) - getSortKey(second) || first.seat - second.seat,
   );
 }
-
-export function getWinnerSeats(standings: readonly RankedSeat[]): number[] {
-  return standings.filter(({ rank }) => rank === 1).map(({ seat }) => seat);
-}

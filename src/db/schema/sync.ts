@@ -6,7 +6,7 @@ import { games } from './games';
 
 type StoredAddress = { kind: 'wifi'; joinCode: string } | { kind: 'bluetooth'; hostId: string };
 
-/** The host's answer to one mutation. `merged`: at least one of its values was already stored. */
+/** The host's response to one mutation. `merged`: at least one of its values was already stored. */
 export type Receipt =
   | { mutationId: number; outcome: 'applied' | 'merged' }
   | { mutationId: number; outcome: 'rejected'; failure: Failure };
@@ -56,7 +56,7 @@ export const hostedGames = sqliteTable('hosted_games', {
   seq: integer().notNull(),
 });
 
-/** The answer to each client's latest mutation. Rows outlive the approval and the session. */
+/** The response to each client's latest mutation. Rows outlive the approval and the session. */
 export const clientReceipts = sqliteTable(
   'client_receipts',
   {

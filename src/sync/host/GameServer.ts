@@ -58,7 +58,7 @@ export class GameServer {
     const expectedId = (selectReceipt(database, author)?.mutationId ?? 0) + 1;
     if (payload.mutationId < expectedId) return null;
     if (payload.mutationId > expectedId) {
-      throw new ProtocolError(`Expected mutationId ${expectedId}, got ${payload.mutationId}`);
+      throw new ProtocolError(`Expected mutationId ${expectedId}, received ${payload.mutationId}`);
     }
     const resolution = resolveMutation(state, payload, gameId === sharedGameId);
     return resolution.changes.length > 0
@@ -132,12 +132,12 @@ export class GameServer {
     gameId: string,
     seq: number,
     changes: RowChange[],
-    answer?: { author: Subscription; receipt: Receipt },
+    response?: { author: Subscription; receipt: Receipt },
   ): void {
     const kind = getRowsKind(changes);
     for (const subscription of this.subscriptions.values()) {
       if (subscription.gameId !== gameId) continue;
-      const receipt = subscription === answer?.author ? answer.receipt : null;
+      const receipt = subscription === response?.author ? response.receipt : null;
       subscription.channel.sendMessage({ kind, gameId, seq, payload: { changes, receipt } });
     }
   }

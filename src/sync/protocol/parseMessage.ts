@@ -1,7 +1,7 @@
 import { array, lazy, mixed, number, object, string, type AnySchema, type ObjectShape } from 'yup';
 
 import { playerNameSchema } from '../../scoring/playerName';
-import { createStrictObject, rowChangeSchema } from '../../scoring/schemas';
+import { createStrictObject, idSchema, rowChangeSchema } from '../../scoring/schemas';
 import { MAX_CHANGE_COUNT } from '../../scoring/validation';
 import {
   CLOSE_REASONS,
@@ -12,12 +12,10 @@ import {
 } from './messages';
 import { ProtocolError, VersionError } from './ProtocolError';
 
-const MAX_ID_LENGTH = 64;
 const MAX_FAILURE_MESSAGE_LENGTH = 300;
 
 export type ParseMessage<Message> = (text: string) => Received<Message | { kind: 'heartbeat' }>;
 
-const idSchema = string().max(MAX_ID_LENGTH).required();
 const counterSchema = number().integer().min(0).max(Number.MAX_SAFE_INTEGER).required();
 const nullSchema = mixed()
   .nullable()

@@ -87,7 +87,7 @@ export class LinkConnection implements Connection {
       }
       if (this.state === 'closing') await this.link.end();
     } catch {
-      // A failed write is how a lost link shows; `onClose` reports it.
+      // A failed write means that the link is lost, which `onClose` reports.
       this.handleLinkClosed();
     }
     this.isWriting = false;

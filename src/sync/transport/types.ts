@@ -25,14 +25,14 @@ export interface ConnectionHandlers {
   onClose(): void;
 }
 
-/** An ordered byte stream. A dead link can stay open, so its user needs a heartbeat. */
+/** An ordered byte stream. It can be half-open, so its caller needs a heartbeat. */
 export interface Connection {
   /** Call once. Events that precede the call are buffered and delivered asynchronously. */
   setHandlers(handlers: ConnectionHandlers): void;
   /** Queues `bytes`, which the caller must not modify afterwards. Ignored once closing. */
   send(bytes: Uint8Array): void;
   /**
-   * Stops `onData` at once, transmits the queued bytes, then closes. Gives up on a link that makes
+   * Stops `onData` at once, transmits the queued bytes, then closes. Times out on a link that makes
    * no progress. Idempotent, and never rejects.
    */
   close(): Promise<void>;

@@ -6,7 +6,7 @@ import { createAdapterError } from './adapterState';
 import { parseAdvertisement } from './advertisement';
 import { SERVICE_UUID } from './packets';
 
-/** Duplicates show that a host is still there. Mode 2 is ble-plx's `ScanMode.LowLatency`. */
+/** Duplicates show that a host is still in range. Mode 2 is ble-plx's `ScanMode.LowLatency`. */
 const SCAN_OPTIONS = { allowDuplicates: true, scanMode: 2 };
 
 /** Keyed by ble-plx's `BleErrorCode`. */

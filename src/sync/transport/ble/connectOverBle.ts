@@ -38,9 +38,10 @@ export async function connectOverBle(request: ConnectRequest): Promise<LinkConne
   let mtu: number;
   try {
     // A first attempt often fails on Android with the generic GATT error 133.
-    const connect = (): Promise<unknown> => central.connectToDevice(deviceId, CONNECT_OPTIONS);
-    const [firstResult] = await attempt.waitFor(Promise.allSettled([connect()]));
-    if (firstResult.status === 'rejected') await attempt.waitFor(connect());
+    const connectDevice = (): Promise<unknown> =>
+      central.connectToDevice(deviceId, CONNECT_OPTIONS);
+    const [firstResult] = await attempt.waitFor(Promise.allSettled([connectDevice()]));
+    if (firstResult.status === 'rejected') await attempt.waitFor(connectDevice());
     ({ mtu } = await attempt.waitFor(
       central.discoverAllServicesAndCharacteristicsForDevice(deviceId),
     ));
@@ -71,8 +72,8 @@ async function openConnection(
 ): Promise<LinkConnection> {
   const { central, attempt, hostId, connectionId } = request;
   const subscriptions: BleSubscription[] = [];
-  let resolveAnswer: (answer: 'accept' | 'close' | 'linkLost') => void;
-  const answer = new Promise<string>((resolve) => (resolveAnswer = resolve));
+  let resolveResponse: (response: 'accept' | 'close' | 'linkLost') => void;
+  const response = new Promise<string>((resolve) => (resolveResponse = resolve));
 
   async function writePacket(type: PacketType, body?: Uint8Array): Promise<void> {
     const value = encodePacket(type, connectionId, body);
@@ -91,7 +92,7 @@ async function openConnection(
     destroy() {
       for (const subscription of subscriptions) subscription.remove();
       disconnectDevice(central, deviceId);
-      resolveAnswer('linkLost');
+      resolveResponse('linkLost');
     },
   });
 
@@ -103,7 +104,7 @@ async function openConnection(
     const packet = decodePacket(notification?.value ?? '');
     if (packet?.connectionId !== connectionId) return;
     if (packet.type === 'data') connection.handleLinkData(packet.body);
-    if (packet.type === 'accept' || packet.type === 'close') resolveAnswer(packet.type);
+    if (packet.type === 'accept' || packet.type === 'close') resolveResponse(packet.type);
     if (packet.type === 'close') connection.handleLinkClosed();
   }
 
@@ -120,7 +121,7 @@ async function openConnection(
     writePacket('open', new TextEncoder().encode(hostId)).catch(() =>
       connection.handleLinkClosed(),
     );
-    const result = await attempt.waitFor(answer);
+    const result = await attempt.waitFor(response);
     if (result === 'accept') return connection;
     const reason = result === 'close' ? 'gameNotFound' : 'failed';
     throw new TransportError(reason, `Open packet for hostId ${hostId} ended with ${result}`);

@@ -68,15 +68,15 @@ async function exchangeNonce(
   nonce: number,
   attempt: ConnectAttempt,
 ): Promise<Connection> {
-  let resolveAnswer: (byte: number | null) => void;
-  const answer = new Promise<number | null>((resolve) => (resolveAnswer = resolve));
+  let resolveResponse: (byte: number | null) => void;
+  const response = new Promise<number | null>((resolve) => (resolveResponse = resolve));
   const connection = wrapSocket(socket, {
-    onHandshake: (byte) => resolveAnswer(byte),
-    onClose: () => resolveAnswer(null),
+    onHandshake: (byte) => resolveResponse(byte),
+    onClose: () => resolveResponse(null),
   });
   connection.send(Uint8Array.of(nonce));
   try {
-    if ((await attempt.waitFor(answer)) === getAcceptByte(nonce)) return connection;
+    if ((await attempt.waitFor(response)) === getAcceptByte(nonce)) return connection;
     throw new TransportError('gameNotFound', 'The host did not accept the nonce of joinCode');
   } catch (error) {
     connection.handleLinkClosed();

@@ -3,7 +3,7 @@ import { LinkConnection } from '../LinkConnection';
 
 const MAX_WRITE_BYTE_COUNT = 16_384;
 
-/** The host's answer to a guest's nonce. It differs from the nonce, so an echo server fails. */
+/** The host's response to a guest's nonce. It differs from the nonce, so an echo server fails. */
 export function getAcceptByte(nonce: number): number {
   return nonce | 0x80;
 }
