@@ -1,7 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { commitRounds } from '../support/createTestStores';
-import { enterRound, pressKeys, renderApp, renderGame, tap, typeText } from '../support/renderApp';
+import {
+  addPlayers,
+  enterRound,
+  pressKeys,
+  renderApp,
+  renderGame,
+  tap,
+} from '../support/renderApp';
 
 it('acceptance 2: reaching the target in low mode prompts, and the lowest total gets gold', async () => {
   await renderApp();
@@ -10,10 +17,7 @@ it('acceptance 2: reaching the target in low mode prompts, and the lowest total 
   tap(/^Target/);
   pressKeys(100);
   tap('Done');
-  for (const name of ['Ravi', 'Mia', 'Jonas']) {
-    typeText('New player’s name', name);
-    tap('Add');
-  }
+  addPlayers(['Ravi', 'Mia', 'Jonas']);
   tap('Start');
   enterRound([60, 5, 20]);
   enterRound([40, 7, 3]);

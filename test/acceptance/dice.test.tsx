@@ -99,14 +99,22 @@ it('remembers the die count after a restart', async () => {
   expect(screen.getByRole('button', { name: 'Roll 5 dice' })).toBeVisible();
 });
 
-it('clears the history, and restores it on Undo', async () => {
-  await openDice([1, 2, 3, 4]);
-  tap('Roll 2 dice');
-  tap('Roll 2 dice');
-  tap('Clear');
-  expect(getHistory()).toEqual([]);
-  tap('Undo');
-  expect(getHistory()).toEqual(['Rolled 3 and 4, total 7', 'Rolled 1 and 2, total 3']);
+describe('Clear', () => {
+  beforeEach(async () => {
+    await openDice([1, 2, 3, 4]);
+    tap('Roll 2 dice');
+    tap('Roll 2 dice');
+    tap('Clear');
+  });
+
+  it('empties the history', () => {
+    expect(getHistory()).toEqual([]);
+  });
+
+  it('can be undone', () => {
+    tap('Undo');
+    expect(getHistory()).toEqual(['Rolled 3 and 4, total 7', 'Rolled 1 and 2, total 3']);
+  });
 });
 
 it('reports a failed write and shows no roll', async () => {

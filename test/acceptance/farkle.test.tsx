@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp, tap, typeText } from '../support/renderApp';
+import { addPlayers, renderApp, tap } from '../support/renderApp';
 
 it('acceptance 5: a first bank of 300 leaves the total at 0, and a bank of 500 counts', async () => {
   await renderApp();
   tap(/^Farkle/);
   tap('500', 'radio');
-  for (const name of ['Ravi', 'Mia']) {
-    typeText('New player’s name', name);
-    tap('Add');
-  }
+  addPlayers(['Ravi', 'Mia']);
   tap('Start');
   tap('Add 300');
   tap('Bank 300');

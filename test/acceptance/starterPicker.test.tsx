@@ -3,7 +3,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, enableFakeTimers } from '../support/fakeTimers';
 import { queueRandomBytes } from '../support/queueRandomBytes';
-import { renderApp, tap, typeText } from '../support/renderApp';
+import { addPlayers, renderApp, tap } from '../support/renderApp';
 
 const COUNTDOWN_MS = 3000;
 const SPIN_MS = 2400;
@@ -130,10 +130,7 @@ it('skips the spin with Reduce Motion', async () => {
 describe('Pick who starts', () => {
   async function spinWheel() {
     await openScreen(/^Any game/, 2);
-    for (const name of ['Ravi', 'Mia', 'Jonas', 'Ada']) {
-      typeText('New player’s name', name);
-      tap('Add');
-    }
+    addPlayers(['Ravi', 'Mia', 'Jonas', 'Ada']);
     tap('Pick who starts');
   }
 

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import {
   createGameState,
   createPlayers,
@@ -14,9 +13,8 @@ import type { TaskContext } from '../../src/backup/batches';
 import { createBackup } from '../../src/backup/createBackup';
 import { planRestore } from '../../src/backup/planRestore';
 import { selectGameLabels, selectPlayersIncludingDeleted } from '../../src/db/backupRepository';
-import type { Services } from '../../src/platform/services';
-import { openStores, type Stores } from '../../src/store/openStores';
-import { getState, unwrapResult } from '../support/createTestStores';
+import { type Stores } from '../../src/store/openStores';
+import { createTestStores, getState, unwrapResult } from '../support/createTestStores';
 
 const EMPTY_HISTORY: Sample = { players: [], games: [] };
 
@@ -37,9 +35,8 @@ export function createTwoGameHistory(): Sample {
 }
 
 /** Opens one device's stores and inserts `history`. */
-export async function createDevice(history = EMPTY_HISTORY, overrides?: Partial<Services>) {
-  const services = await createFakeServices(overrides as object);
-  const stores = await openStores(services);
+export async function createDevice(history = EMPTY_HISTORY, overrides = {}) {
+  const { services, ...stores } = await createTestStores(overrides);
   seedDatabase(stores.storage.database, history, services.ids);
   return { services, stores };
 }

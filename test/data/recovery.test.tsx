@@ -3,10 +3,8 @@ import { sql } from 'drizzle-orm';
 
 import { App } from '../../src/App';
 import { selectPlayerStatistics } from '../../src/db/statisticsRepository';
-import { renderApp, tap } from '../support/renderApp';
+import { findHeading, renderApp, tap } from '../support/renderApp';
 import { corruptGame, createDevice, createTwoGameHistory } from './backupFixtures';
-
-const findHeading = (name) => screen.findByRole('heading', { name }, { timeout: 30_000 });
 
 describe('a database that cannot be opened', () => {
   async function renderRecovery(injectFault = (sqlite) => sqlite.failOpen()) {

@@ -5,7 +5,7 @@ import { scoreGame } from '../../src/scoring/scoreGame';
 import { commitPoints } from '../support/createTestStores';
 import { createDevice, readHistory, restoreText } from './backupFixtures';
 
-// These files stand for data that users already have, so they are never regenerated.
+// These files represent data that users already have, so they are never regenerated.
 const databaseBytes = readFileSync('test/fixtures/database-v1.db');
 const backupText = readFileSync('test/fixtures/backup-v1.json', 'utf8');
 

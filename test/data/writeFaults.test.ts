@@ -1,5 +1,3 @@
-import { createFakeSqlite } from '../../dev/fakes/createFakeSqlite';
-import { interceptStatements } from '../../dev/fakes/interceptStatements';
 import { applyRestore } from '../../src/backup/applyRestore';
 import { planRestore } from '../../src/backup/planRestore';
 import { getDefaultSetup } from '../../src/scoring/gameSetup';
@@ -13,6 +11,7 @@ import {
   dumpTables,
   readHistory,
 } from './backupFixtures';
+import { createFaultySqlite } from './createFaultySqlite';
 
 const WRITE_FAILURE = {
   code: 'writeFailed',
@@ -20,31 +19,20 @@ const WRITE_FAILURE = {
 };
 const MIA = { playerId: null, displayName: 'Mia', color: '#45D0A0' };
 
-/** `runWithFault` fails the statement at `faultIndex`, counted from the start of `operation`. */
 async function createFaultyDevice(history) {
-  const sqlite = await createFakeSqlite();
-  let statementCount = 0;
-  let failingIndex = null;
+  const faultySqlite = await createFaultySqlite();
   let idCount = 0;
-  const openClient = () =>
-    interceptStatements(sqlite.openClient(), (_statement, execute) => {
-      if (statementCount++ === failingIndex) throw new Error('database or disk is full');
-      return execute();
-    });
   const device = await createDevice(history, {
-    sqlite: { ...sqlite, openClient },
+    sqlite: faultySqlite.sqlite,
     ids: { createId: () => `id-${idCount++}` },
   });
 
   async function runWithFault(faultIndex, operation) {
     const initialIdCount = idCount;
-    statementCount = 0;
-    failingIndex = faultIndex;
-    const result = await operation();
-    failingIndex = null;
+    const outcome = await faultySqlite.runWithFault(faultIndex, operation);
     // A retry then creates the same ids as a first attempt, so that the tables can be compared.
     idCount = initialIdCount;
-    return { result, statementCount };
+    return outcome;
   }
   return { ...device, runWithFault };
 }

@@ -20,7 +20,7 @@ async function loadRootComponent() {
   const sqlite = await createFakeSqlite();
   openDatabaseSync.mockImplementation(sqlite.openClient);
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  // Importing the Sentry SDK starts an interval, which would keep the test process alive.
+  // Importing the Sentry SDK starts an interval, which would prevent the process from exiting.
   jest.useFakeTimers();
 
   jest.requireActual('../../index');

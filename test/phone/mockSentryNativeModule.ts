@@ -18,5 +18,5 @@ NativeModules.RNSentry = sentryNativeModule;
 // On any engine but Hermes, the SDK replaces the global Promise with a polyfill.
 globalThis.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker() {} };
 
-// Importing the SDK starts an interval, which would keep the test process alive.
+// Importing the SDK starts an interval, which would prevent the process from exiting.
 jest.useFakeTimers();

@@ -1,4 +1,5 @@
 import type { Failure } from '../../src/scoring/result';
+import { applyRowChanges } from '../../src/scoring/rowChanges';
 import { scoreGame } from '../../src/scoring/scoreGame';
 import type { GameState, RowChange } from '../../src/scoring/types';
 import { checkRowChanges, validateEntryOrder } from '../../src/scoring/validation';
@@ -11,10 +12,9 @@ export function getEntryFailure(state: GameState, changes: RowChange[]): Failure
 
 /** Applies `changes` as new user input, and throws if they are refused. */
 export function enterChanges(state: GameState, changes: RowChange[]): GameState {
-  const result = checkRowChanges(state, changes);
-  if (result.ok && validateEntryOrder(state, changes) === null) return result.value;
-  const code = getEntryFailure(state, changes)?.code;
-  throw new Error(`changes were refused with code ${code}: ${JSON.stringify(changes)}`);
+  const failure = getEntryFailure(state, changes);
+  if (failure === null) return applyRowChanges(state, changes);
+  throw new Error(`changes were refused with code ${failure.code}: ${JSON.stringify(changes)}`);
 }
 
 export function getTotals(state: GameState): number[] {

@@ -67,9 +67,11 @@ export function seedGames(stores: Stores, games: GameState[]) {
     const endedAt = state.game.endedAt === null ? null : startedAt + 1000;
     return { ...state, game: { ...state.game, id: `game-${index + 1}`, startedAt, endedAt } };
   });
-  let idCount = 0;
-  const ids = { createId: () => `entry-${(idCount += 1)}` };
-  seedDatabase(stores.storage.database, { players: PLAYERS, games: datedGames }, ids);
+  seedDatabase(
+    stores.storage.database,
+    { players: PLAYERS, games: datedGames },
+    stores.games.createRowStamp(),
+  );
 }
 
 export async function createHistory(games: GameState[]) {

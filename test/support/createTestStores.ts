@@ -1,28 +1,25 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { createPlayers as createSamplePlayers } from '../../dev/samples/createGameState';
 import { getDefaultSetup } from '../../src/scoring/gameSetup';
-import { getUnusedColor } from '../../src/scoring/playerColors';
 import type { Result } from '../../src/scoring/result';
 import { createRowUpsert } from '../../src/scoring/rowChanges';
 import type { GameSetup, GameType } from '../../src/scoring/types';
 import { openStores, type Stores } from '../../src/store/openStores';
 
-export async function createTestStores() {
-  const services = await createFakeServices();
+export async function createTestStores(overrides = {}) {
+  const services = await createFakeServices(overrides);
   return { services, ...(await openStores(services)) };
 }
 
 export function unwrapResult<Value>(result: Result<Value>): Value {
-  if (!result.ok) throw new Error(`Expected success, got failure ${result.failure.code}`);
+  if (!result.ok) throw new Error(`Expected success, received failure ${result.failure.code}`);
   return result.value;
 }
 
 export function createPlayers(stores: Stores, names: string[]) {
-  const colors: string[] = [];
-  return names.map((name) => {
-    const color = getUnusedColor(colors);
-    colors.push(color);
-    return unwrapResult(stores.players.createPlayer({ name, color }));
-  });
+  return createSamplePlayers(names).map(({ name, color }) =>
+    unwrapResult(stores.players.createPlayer({ name, color })),
+  );
 }
 
 export interface TestGameOptions extends Partial<GameSetup> {

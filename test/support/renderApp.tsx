@@ -10,7 +10,7 @@ export async function renderApp(arrange?: (stores: Stores) => unknown, services?
   const appServices = services ?? (await createFakeServices());
   if (arrange) arrange(await openStores(appServices));
   render(<App services={appServices} />);
-  await screen.findByRole('heading', { name: 'Scorekeeper' }, { timeout: 30_000 });
+  await findHeading('Scorekeeper');
   return appServices;
 }
 
@@ -35,6 +35,15 @@ export async function renderGame(
 
 type Name = string | RegExp;
 
+export function findHeading(name: Name) {
+  return screen.findByRole('heading', { name }, { timeout: 30_000 });
+}
+
+/** Returns a group of texts that a screen reader reads as one element, such as a standings row. */
+export function getImage(name: Name) {
+  return screen.getByRole('img', { name });
+}
+
 let eventTimeMs = 0;
 
 function createPressEvent(elapsedMs: number) {
@@ -54,6 +63,14 @@ export function tapAgainQuickly(name: Name, role = 'button') {
 
 export function typeText(label: Name, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Creates players on the New Game screen. */
+export function addPlayers(names: string[]) {
+  for (const name of names) {
+    typeText('New player’s name', name);
+    tap('Add');
+  }
 }
 
 const KEY_NAMES = { '-': 'Minus', '+': 'Plus' };

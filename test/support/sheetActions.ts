@@ -1,16 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createQwixxToggleChanges } from '../../src/scoring/games/qwixx/sheet';
 import { createYahtzeeBoxChanges } from '../../src/scoring/games/yahtzee/sheet';
-import { applyRowChanges } from '../../src/scoring/rowChanges';
-import {
-  YAHTZEE_BOX_NAMES,
-  type GameState,
-  type QwixxColor,
-  type RowChange,
-  type YahtzeeBoxName,
-} from '../../src/scoring/types';
-import { GameStore } from '../../src/store/GameStore';
+import { YAHTZEE_BOX_NAMES, type QwixxColor, type YahtzeeBoxName } from '../../src/scoring/types';
 import type { Stores } from '../../src/store/openStores';
 import { getState, unwrapResult } from './createTestStores';
 import { tap } from './renderApp';
@@ -49,17 +41,4 @@ export function enterBox(box: string, value: number) {
 
 export function getSelectedTab() {
   return screen.getByRole('tab', { selected: true });
-}
-
-/** Call before rendering. Returns a function that writes to the open game the way that sync does. */
-export function createRemoteWriter() {
-  const getGame = jest.spyOn(GameStore.prototype, 'getGame');
-  return (createChanges: (state: GameState) => RowChange[]) => {
-    const games = getGame.mock.contexts.at(-1);
-    const gameId = getGame.mock.lastCall?.[0];
-    if (!(games instanceof GameStore) || !gameId) throw new Error('The app has not opened a game');
-    const { state } = unwrapResult(games.getGame(gameId));
-    const nextState = applyRowChanges(state, createChanges(state));
-    act(() => unwrapResult(games.commitSyncedState(nextState, { hook: () => null })));
-  };
 }

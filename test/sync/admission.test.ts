@@ -3,14 +3,14 @@ import {
   advanceTime,
   createHostedGame,
   createJoinedGame,
-  disconnect,
+  disconnectDevice,
   getFollowedSession,
   getHostedSession,
   getPoints,
   getUndelivered,
   installFakeTimers,
   joinHost,
-  reconnect,
+  reconnectDevice,
   requestJoin,
   startHosting,
 } from './sessionFixtures';
@@ -151,11 +151,11 @@ describe('a removed guest', () => {
 
   it('cannot reconnect with its token', async () => {
     const { host, guest, gameId } = await createJoinedGame();
-    await disconnect(guest);
+    await disconnectDevice(guest);
     commitPoints(guest, gameId, ENTRY);
     removeFirstGuest(host);
     await host.restart();
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(getFollowedSession(guest).state).toBe('removed');
     expect(getPoints(host, gameId)).toEqual([]);
   });

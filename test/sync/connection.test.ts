@@ -4,14 +4,14 @@ import {
   createDeviceFactory,
   createHostedGame,
   createJoinedGame,
-  disconnect,
+  disconnectDevice,
   getFollowedSession,
   getHostedSession,
   getPoints,
   getUndelivered,
   installFakeTimers,
   joinHost,
-  reconnect,
+  reconnectDevice,
   startHosting,
 } from './sessionFixtures';
 
@@ -195,21 +195,32 @@ describe('Stop', () => {
 
   it('leaves a guest that was away disconnected, with its entries', async () => {
     const { host, guest, gameId } = await createJoinedGame();
-    await disconnect(guest);
+    await disconnectDevice(guest);
     commitPoints(guest, gameId, ENTRY);
     host.host.stopHosting();
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(getFollowedSession(guest).problem).toBe('gameNotFound');
     expect(getPoints(guest, gameId)).toEqual([[1, 0, 25]]);
   });
 });
 
-it('removes a guest that leaves from the list of the host, and keeps its game', async () => {
-  const { host, guest, gameId } = await createJoinedGame();
-  guest.guest.leaveSession();
-  await advanceTime();
-  await guest.restart();
-  expect(getHostedSession(host).guests).toEqual([]);
-  expect(getFollowedSession(guest)).toBeNull();
-  expect(guest.games.getGame(gameId).ok).toBe(true);
+describe('a guest that leaves', () => {
+  async function createLeftSession() {
+    const fixture = await createJoinedGame();
+    fixture.guest.guest.leaveSession();
+    await advanceTime();
+    await fixture.guest.restart();
+    return fixture;
+  }
+
+  it('is in the session on neither phone', async () => {
+    const { host, guest } = await createLeftSession();
+    expect(getHostedSession(host).guests).toEqual([]);
+    expect(getFollowedSession(guest)).toBeNull();
+  });
+
+  it('keeps its game', async () => {
+    const { guest, gameId } = await createLeftSession();
+    expect(guest.games.getGame(gameId).ok).toBe(true);
+  });
 });

@@ -3,12 +3,12 @@ import { commitPoints, getState, unwrapResult } from '../support/createTestStore
 import {
   advanceTime,
   createJoinedGame,
-  disconnect,
+  disconnectDevice,
   getPoints,
   getUndelivered,
   installFakeTimers,
   joinHost,
-  reconnect,
+  reconnectDevice,
 } from './sessionFixtures';
 
 installFakeTimers();
@@ -18,7 +18,7 @@ const CELL = { seat: 0, round: 1 };
 /** The host enters `hostPoints` while the disconnected guest enters 5 in the same cell. */
 async function createConcurrentEntries(hostPoints) {
   const fixture = await createJoinedGame();
-  await disconnect(fixture.guest);
+  await disconnectDevice(fixture.guest);
   commitPoints(fixture.guest, fixture.gameId, { ...CELL, points: 5 });
   commitPoints(fixture.host, fixture.gameId, { ...CELL, points: hostPoints });
   return fixture;
@@ -44,7 +44,7 @@ describe.each(['wifi', 'bluetooth'])('over %s', (transport) => {
 
   it('delivers queued entries after both phones restart', async () => {
     const { host, guest, gameId } = await createJoinedGame({ transport });
-    await disconnect(guest);
+    await disconnectDevice(guest);
     commitPoints(guest, gameId, { ...CELL, points: 25 });
     commitPoints(guest, gameId, { ...CELL, points: 30 });
     await host.restart();
@@ -71,7 +71,7 @@ describe('a disconnected guest', () => {
     guest.services.sqlite.clearFailures();
     guest.joinedGames.discardPendingEntries(gameId);
     commitPoints(guest, gameId, { seat: 1, round: 1, points: 8 });
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(getPoints(host, gameId)).toEqual([
       [1, 0, 5],
       [1, 1, 8],
@@ -82,7 +82,7 @@ describe('a disconnected guest', () => {
 describe('a conflict', () => {
   async function createRejection() {
     const fixture = await createConcurrentEntries(7);
-    await reconnect(fixture.guest);
+    await reconnectDevice(fixture.guest);
     return {
       ...fixture,
       rejectionId: getUndelivered(fixture.guest, fixture.gameId).rejected[0].id,
@@ -156,7 +156,7 @@ describe('undo', () => {
     ['a rejected mutation', 7],
   ])('does not cover %s', async (_description, hostPoints) => {
     const { guest, gameId } = await createConcurrentEntries(hostPoints);
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(guest.games.undoMutation(gameId)).toMatchObject({ failure: { code: 'emptyHistory' } });
   });
 
@@ -173,6 +173,6 @@ describe('undo', () => {
 
 it('accepts the same value from two phones without a rejection', async () => {
   const { guest, gameId } = await createConcurrentEntries(5);
-  await reconnect(guest);
+  await reconnectDevice(guest);
   expect(getUndelivered(guest, gameId)).toEqual({ pending: [], rejected: [] });
 });

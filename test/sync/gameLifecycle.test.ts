@@ -4,13 +4,13 @@ import {
   advanceTime,
   createJoinedGame,
   createNextGame,
-  disconnect,
+  disconnectDevice,
   getFollowedSession,
   getHostedSession,
   getPoints,
   getUndelivered,
   installFakeTimers,
-  reconnect,
+  reconnectDevice,
 } from './sessionFixtures';
 
 installFakeTimers();
@@ -21,7 +21,7 @@ const SEVEN_HOURS_MS = 7 * 60 * 60 * 1000;
 /** The guest is disconnected and has one pending entry. */
 async function createQueuedEntry() {
   const fixture = await createJoinedGame();
-  await disconnect(fixture.guest);
+  await disconnectDevice(fixture.guest);
   commitPoints(fixture.guest, fixture.gameId, ENTRY);
   return fixture;
 }
@@ -51,11 +51,11 @@ describe('a guest receives', () => {
 
   it('the result of a game that finished while it was away', async () => {
     const { host, guest, gameId } = await createJoinedGame();
-    await disconnect(guest);
+    await disconnectDevice(guest);
     commitRounds(host, gameId, [[25, 40]]);
     host.games.finishGame(gameId);
     createNextGame(host, gameId);
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(getState(guest, gameId).players).toMatchObject([
       { finalScore: 25, rank: 2 },
       { finalScore: 40, rank: 1 },
@@ -67,7 +67,7 @@ describe('an entry that is queued when the game ends', () => {
   it('is shown as rejected when the guest reconnects', async () => {
     const { host, guest, gameId } = await createQueuedEntry();
     host.games.finishGame(gameId);
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(getUndelivered(guest, gameId).rejected).toMatchObject([
       { failure: { message: 'The game ended before this entry reached the host.' } },
     ]);
@@ -88,7 +88,7 @@ describe('an entry that is queued when the game ends', () => {
     const { host, guest, gameId } = await createQueuedEntry();
     host.games.finishGame(gameId);
     const nextGameId = createNextGame(host, gameId);
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(getFollowedSession(guest).gameId).toBe(nextGameId);
     expect(selectUndeliveredGameIds(guest.storage.database)).toEqual([gameId]);
   });
@@ -108,7 +108,7 @@ describe('the next game', () => {
   it('makes an unfinished earlier game read-only', async () => {
     const { host, guest, gameId } = await createQueuedEntry();
     createNextGame(host, gameId);
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(getUndelivered(guest, gameId).rejected[0].failure.code).toBe('gameNotShared');
     expect(getPoints(host, gameId)).toEqual([]);
   });
@@ -126,7 +126,7 @@ describe('the next game', () => {
     const { host, guest, gameId } = await createQueuedEntry();
     const nextGameId = createNextGame(host, gameId);
     host.games.deleteGame(gameId);
-    await reconnect(guest);
+    await reconnectDevice(guest);
     expect(getFollowedSession(guest).gameId).toBe(nextGameId);
     expect(getUndelivered(guest, gameId).pending).toHaveLength(1);
   });

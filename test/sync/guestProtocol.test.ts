@@ -65,7 +65,7 @@ it('refuses a snapshot before welcome', async () => {
   expect(guest.games.getGame(gameId).ok).toBe(false);
 });
 
-it('gives up on a host that does not answer hello within 10 s', async () => {
+it('times out on a host that does not answer hello within 10 s', async () => {
   const { result } = await createJoiningGuest();
   await advanceTime(10_000);
   expect(await result).toMatchObject({ failure: { code: 'connectionLost' } });

@@ -1,6 +1,7 @@
 import { dumpTables } from '../data/backupFixtures';
 import { commitPoints, createGame, getState } from '../support/createTestStores';
 import {
+  connectApprovedGuest,
   connectScriptedGuest,
   createHello,
   createScriptedGuest,
@@ -163,11 +164,7 @@ describe('an approved guest', () => {
     const { host, gameId } = fixture;
     host.host.stopHosting();
     await startHosting(host, createGame(host, { names: ['Ida', 'Kofi'] }));
-    const peer = await connectScriptedGuest(fixture);
-    await peer.sendMessage(createHello());
-    host.host.approveRequest(getHostedSession(host).requests[0].id);
-    await advanceTime();
-    peer.sessionId = peer.getMessages().at(-1).sessionId;
+    const peer = await connectApprovedGuest(fixture);
     await peer.sendMessage({ kind: 'subscribe', gameId, payload: { clientId: 'client-1' } });
     expect([peer.getKinds(), peer.closeCount]).toEqual([['wait', 'welcome'], 1]);
   });

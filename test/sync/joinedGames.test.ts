@@ -11,7 +11,7 @@ import {
   advanceTime,
   createJoinedGame,
   createNextGame,
-  disconnect,
+  disconnectDevice,
   getFollowedSession,
   getHostedSession,
   getPoints,
@@ -84,7 +84,7 @@ describe('a local copy', () => {
     const { host, guest, gameId } = await createJoinedGame();
     commitPoints(host, gameId, ENTRY);
     await advanceTime();
-    await disconnect(guest);
+    await disconnectDevice(guest);
     commitPoints(guest, gameId, { seat: 1, round: 1, points: 8 });
     const copy = unwrapResult(guest.joinedGames.continueAsLocalCopy(gameId));
     await guest.restart();

@@ -33,15 +33,21 @@ export async function connectScriptedGuest({ host, guest }) {
   return addScripting(createPeer(connection));
 }
 
-/** A real host, and a scripted guest that is approved and has subscribed to the game. */
-export async function createScriptedGuest(gameOptions = {}) {
-  const fixture = await createHostedGame(gameOptions);
-  const { host, gameId } = fixture;
+export async function connectApprovedGuest(fixture) {
+  const { host } = fixture;
   const peer = await connectScriptedGuest(fixture);
   await peer.sendMessage(createHello());
   host.host.approveRequest(getHostedSession(host).requests[0].id);
   await advanceTime();
   peer.sessionId = peer.getMessages().at(-1).sessionId;
+  return peer;
+}
+
+/** A real host, and a scripted guest that is approved and has subscribed to the game. */
+export async function createScriptedGuest(gameOptions = {}) {
+  const fixture = await createHostedGame(gameOptions);
+  const { gameId } = fixture;
+  const peer = await connectApprovedGuest(fixture);
   await peer.sendMessage({ kind: 'subscribe', gameId, payload: { clientId: 'client-1' } });
   const sendMutation = (mutationId, changes, fields = {}) =>
     peer.sendMessage({ kind: 'entry', gameId, payload: { mutationId, changes }, ...fields });

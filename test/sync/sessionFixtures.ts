@@ -96,14 +96,14 @@ export async function createJoinedGame(options = {}) {
   return fixture;
 }
 
-export async function disconnect(device) {
+export async function disconnectDevice(device) {
   device.connectivity.dropLinks();
   device.connectivity.setConditions({ isInRange: false });
   await advanceTime();
 }
 
 /** Waits for the longest backoff and connect timeout. */
-export async function reconnect(device) {
+export async function reconnectDevice(device) {
   device.connectivity.setConditions({ isInRange: true });
   await advanceTime(20_000);
 }

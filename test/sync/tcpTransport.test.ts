@@ -102,13 +102,18 @@ describe('listen', () => {
     expect(await getOutcomeAfter(0, startHost(hostTransport))).toBe('noWifi');
   });
 
-  it('takes the next free port, and fails when all four are in use', async () => {
+  it('takes the next free port', async () => {
     const portIndexes = [];
     while (portIndexes.length < 3) {
       portIndexes.push(getPortIndex((await startHost(hostTransport)).address));
     }
 
     expect(portIndexes).toEqual([1, 2, 3]);
+  });
+
+  it('fails when all four ports are in use', async () => {
+    for (let portIndex = 1; portIndex <= 3; portIndex += 1) await startHost(hostTransport);
+
     expect(await getOutcomeAfter(0, startHost(hostTransport))).toBe('failed');
   });
 

@@ -5,26 +5,26 @@ function getSine(timeMs, frequencyHz) {
 }
 
 // Each signal returns the acceleration in g at `timeMs`. The default is a phone lying face up.
-const rest = (timeMs) => ({ x: 0.02 * getSine(timeMs, 13) });
-const shake = (timeMs) => ({ x: 2.2 * getSine(timeMs, 4) });
-const verticalShake = (timeMs) => ({ y: -1 + 2 * getSine(timeMs, 3), z: 0 });
-const bump = (timeMs) => ({ x: timeMs < 200 ? 3 * getSine(timeMs, 5) : 0 });
-const tableImpact = (timeMs) => ({
+const simulateRest = (timeMs) => ({ x: 0.02 * getSine(timeMs, 13) });
+const simulateShake = (timeMs) => ({ x: 2.2 * getSine(timeMs, 4) });
+const simulateVerticalShake = (timeMs) => ({ y: -1 + 2 * getSine(timeMs, 3), z: 0 });
+const simulateBump = (timeMs) => ({ x: timeMs < 200 ? 3 * getSine(timeMs, 5) : 0 });
+const simulateTableImpact = (timeMs) => ({
   z: -1 + 6 * Math.exp(-timeMs / 70) * getSine(timeMs + 10, 22),
 });
-const walking = (timeMs) => ({
+const simulateWalking = (timeMs) => ({
   x: 0.25 * getSine(timeMs, 1),
   y: -1 + 0.6 * getSine(timeMs, 2) + 0.3 * getSine(timeMs, 6),
   z: 0,
 });
-const turningOver = (timeMs) => ({ x: getSine(timeMs, 1), z: -getSine(timeMs + 250, 1) });
+const simulateTurningOver = (timeMs) => ({ x: getSine(timeMs, 1), z: -getSine(timeMs + 250, 1) });
 
 /** Each segment is `[signal, durationMs]`. The sequence starts and ends at rest. */
 function countShakes(segments, sampleIntervalMs = 20) {
   let state = INITIAL_SHAKE_STATE;
   let startMs = 86_400_000;
   let shakeCount = 0;
-  for (const [signal, durationMs] of [[rest, 500], ...segments, [rest, 500]]) {
+  for (const [signal, durationMs] of [[simulateRest, 500], ...segments, [simulateRest, 500]]) {
     for (let timeMs = 0; timeMs < durationMs; timeMs += sampleIntervalMs) {
       const sample = { x: 0, y: 0, z: -1, ...signal(timeMs), timestampMs: startMs + timeMs };
       const result = detectShake(state, sample);
@@ -37,14 +37,14 @@ function countShakes(segments, sampleIntervalMs = 20) {
 }
 
 it.each([
-  ['a short shake', shake, 600, 1],
-  ['a long shake', shake, 5000, 1],
-  ['a shake along gravity', verticalShake, 1200, 1],
-  ['rest', rest, 10_000, 0],
-  ['a bump', bump, 1000, 0],
-  ['setting the phone down hard', tableImpact, 1000, 0],
-  ['walking', walking, 10_000, 0],
-  ['turning the phone over', turningOver, 2000, 0],
+  ['a short shake', simulateShake, 600, 1],
+  ['a long shake', simulateShake, 5000, 1],
+  ['a shake along gravity', simulateVerticalShake, 1200, 1],
+  ['rest', simulateRest, 10_000, 0],
+  ['a bump', simulateBump, 1000, 0],
+  ['setting the phone down hard', simulateTableImpact, 1000, 0],
+  ['walking', simulateWalking, 10_000, 0],
+  ['turning the phone over', simulateTurningOver, 2000, 0],
 ])('counts the shakes in %s', (_name, signal, durationMs, expectedCount) => {
   expect(countShakes([[signal, durationMs]])).toBe(expectedCount);
 });
@@ -52,9 +52,9 @@ it.each([
 it('counts two shakes with a pause between them', () => {
   expect(
     countShakes([
-      [shake, 750],
-      [rest, 700],
-      [shake, 750],
+      [simulateShake, 750],
+      [simulateRest, 700],
+      [simulateShake, 750],
     ]),
   ).toBe(2);
 });
@@ -62,8 +62,8 @@ it('counts two shakes with a pause between them', () => {
 it('counts a shake that ends on the table once', () => {
   expect(
     countShakes([
-      [shake, 750],
-      [tableImpact, 500],
+      [simulateShake, 750],
+      [simulateTableImpact, 500],
     ]),
   ).toBe(1);
 });
@@ -71,13 +71,13 @@ it('counts a shake that ends on the table once', () => {
 it('does not add up separate bumps', () => {
   expect(
     countShakes([
-      [bump, 800],
-      [bump, 800],
-      [bump, 800],
+      [simulateBump, 800],
+      [simulateBump, 800],
+      [simulateBump, 800],
     ]),
   ).toBe(0);
 });
 
 it.each([5, 60])('detects a shake that is sampled every %i ms', (sampleIntervalMs) => {
-  expect(countShakes([[shake, 1000]], sampleIntervalMs)).toBe(1);
+  expect(countShakes([[simulateShake, 1000]], sampleIntervalMs)).toBe(1);
 });

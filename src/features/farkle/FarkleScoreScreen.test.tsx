@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  addPlayers,
+  getImage,
   pressKeys,
   renderApp,
   restartApp,
   tap,
   tapAgainQuickly,
-  typeText,
 } from '../../../test/support/renderApp';
 import { renderRoundGame } from '../../../test/support/roundEntries';
 
@@ -21,37 +22,43 @@ function renderFarkle(...turnPoints) {
   return renderRoundGame({ type: 'farkle' }, entries);
 }
 
-const getImage = (name) => screen.getByRole('img', { name });
-
 it('starts with the chosen threshold and target', async () => {
   await renderApp();
   tap(/^Farkle/);
   tap('1,000', 'radio');
   tap('Decrease target');
-  for (const name of ['Ravi', 'Mia']) {
-    typeText('New player’s name', name);
-    tap('Add');
-  }
+  addPlayers(['Ravi', 'Mia']);
   tap('Start');
   expect(screen.getByText('First to 9,500 · 1,000 to get on')).toBeVisible();
 });
 
-it('counts every rapid tap on a chip, and removes the last chip', async () => {
+it('counts every rapid tap on a chip', async () => {
   await renderFarkle();
   tap('Add 100');
   tapAgainQuickly('Add 100');
-  tap('Add 500');
-  tap('Remove last amount');
   expect(getImage('Ravi’s turn, 200, 100 + 100, 300 more to get on')).toBeVisible();
 });
 
-it('records one Farkle for a double tap, and undo brings the chips back', async () => {
+it('removes the last chip', async () => {
+  await renderFarkle();
+  tap('Add 100');
+  tap('Add 500');
+  tap('Remove last amount');
+  expect(getImage(/^Ravi’s turn, 100,/)).toBeVisible();
+});
+
+it('records one Farkle for a double tap', async () => {
   await renderFarkle();
   tap('Add 300');
   tap('Farkle');
   tapAgainQuickly('Farkle');
   expect(getImage(/^Mia’s turn, 0, Ravi farkled/)).toBeVisible();
+});
 
+it('restores the chips when a Farkle is undone', async () => {
+  await renderFarkle();
+  tap('Add 300');
+  tap('Farkle');
   tap('Undo');
   expect(getImage(/^Ravi’s turn, 300/)).toBeVisible();
 });
@@ -111,14 +118,22 @@ it('does not open a turn that has not been reached', async () => {
   expect(screen.getByText('It is Ravi’s turn.')).toBeVisible();
 });
 
-it('states the score to beat in the final round, and then asks to end', async () => {
+it('states the score to beat in the final round', async () => {
   await renderFarkle(9800, 10_000);
   expect(screen.getByText('Final round — beat 10,000')).toBeVisible();
+});
 
+it('asks to end after the final round', async () => {
+  await renderFarkle(9800, 10_000);
   tap('Add 300');
   tap('Bank 300');
   expect(screen.getByText('Target reached — end game?')).toBeVisible();
+});
 
+it('lists the best turn in the results', async () => {
+  await renderFarkle(9800, 10_000);
+  tap('Add 300');
+  tap('Bank 300');
   tap('End game');
   expect(getImage('Ravi, best turn 9,800, 0 Farkles')).toBeVisible();
 });

@@ -62,7 +62,7 @@ it('does not select a ninth saved player', async () => {
   expect(screen.getByText('8 of 8')).toBeVisible();
 });
 
-it('does not select a ninth player who is created in place', async () => {
+it('does not select a ninth player who is created on this screen', async () => {
   await renderRepeatGame({ names: [...'ABCDEFGH'] });
   typeText('New player’s name', 'Ninth');
   tap('Add');

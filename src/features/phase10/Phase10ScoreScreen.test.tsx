@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressKeys, tap, tapAgainQuickly } from '../../../test/support/renderApp';
+import { getImage, pressKeys, tap, tapAgainQuickly } from '../../../test/support/renderApp';
 import { renderRoundGame } from '../../../test/support/roundEntries';
 import { createRange } from '../../scoring/numbers';
 
@@ -12,7 +12,6 @@ function renderPhase10(phaseCount = 0) {
   return renderRoundGame({ type: 'phase10' }, entries);
 }
 
-const getImage = (name) => screen.getByRole('img', { name });
 const togglePhase = () => tap('Phase completed', 'switch');
 
 it('advances only the player who completed the phase, and passes the deal', async () => {

@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createRemoteWriter } from '../../../test/support/createRemoteWriter';
 import { createGame } from '../../../test/support/createTestStores';
 import { renderApp, renderGame, tap } from '../../../test/support/renderApp';
-import {
-  commitMarks,
-  createRemoteWriter,
-  getSelectedTab,
-} from '../../../test/support/sheetActions';
+import { commitMarks, getSelectedTab } from '../../../test/support/sheetActions';
 import { createQwixxMarkChanges } from '../../scoring/games/qwixx/sheet';
 
 const FIVE_MARKS = [2, 4, 6, 8, 10];
@@ -68,11 +65,17 @@ it('keeps a mark that another phone makes while its confirmation is open', async
   expect(getCell('Red 4')).toBeChecked();
 });
 
-it('marks the selected player, and returns to that player on undo', async () => {
+it('marks the selected player', async () => {
   await renderQwixx();
   tap(/^Mia/, 'tab');
   tap('Blue 9', 'checkbox');
   expect(getSelectedTab()).toHaveAccessibleName('Mia, 1, leading');
+});
+
+it('returns to the player whose mark is undone', async () => {
+  await renderQwixx();
+  tap(/^Mia/, 'tab');
+  tap('Blue 9', 'checkbox');
   tap(/^Ravi/, 'tab');
   tap('Undo');
   expect(getSelectedTab()).toHaveAccessibleName('Mia, 0');

@@ -17,10 +17,15 @@ it.each([
   for (const name of expectedRows) expect(screen.getByRole('img', { name })).toBeOnTheScreen();
 });
 
-it('states the trademarks on the list and not in a guide', async () => {
+it('states the trademarks on the list', async () => {
   await renderApp();
   tap('Rules');
   expect(screen.getByText(/trademarks of their owners.*not affiliated/)).toBeOnTheScreen();
+});
+
+it('does not repeat the trademarks in a guide', async () => {
+  await renderApp();
+  tap('Rules');
   tap('Yahtzee rules');
   expect(screen.getByRole('heading', { name: 'The Joker rule' })).toBeOnTheScreen();
   expect(screen.queryByText(/trademark/)).toBeNull();

@@ -1,25 +1,37 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressKeys, tap, tapAgainQuickly } from '../../../test/support/renderApp';
+import { getImage, pressKeys, tap, tapAgainQuickly } from '../../../test/support/renderApp';
 import { renderRoundGame } from '../../../test/support/roundEntries';
 
 const RAVI_WIN = { seat: 0, round: 1, points: 120, meta: { unoWinner: true } };
 
 const renderUno = (...entries) => renderRoundGame({ type: 'uno' }, entries);
-const getImage = (name) => screen.getByRole('img', { name });
 
-it('gives the counted cards to the winner, and passes the deal', async () => {
+it('gives the counted cards to the winner', async () => {
   await renderUno();
   tap('Score round 1');
   tap(/^Number 7/);
   tapAgainQuickly(/^Number 7/);
   tap(/^Reverse/);
   tap(/^Wild Draw Four/);
-  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-
   tap(/^Mia/, 'tab');
   tap('Save');
   expect(getImage('Mia, 1st, gold, 84')).toBeVisible();
+});
+
+it('does not save a round without a winner', async () => {
+  await renderUno();
+  tap('Score round 1');
+  tap(/^Number 7/);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('passes the deal after a round', async () => {
+  await renderUno();
+  tap('Score round 1');
+  tap(/^Number 7/);
+  tap(/^Mia/, 'tab');
+  tap('Save');
   expect(getImage('Mia deals')).toBeVisible();
 });
 

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createRemoteWriter } from '../../../test/support/createRemoteWriter';
 import { renderApp, renderGame, tap } from '../../../test/support/renderApp';
 import { createGame } from '../../../test/support/createTestStores';
-import {
-  commitBoxes,
-  createRemoteWriter,
-  enterBox,
-  getSelectedTab,
-} from '../../../test/support/sheetActions';
+import { commitBoxes, enterBox, getSelectedTab } from '../../../test/support/sheetActions';
 import { createYahtzeeBoxChanges } from '../../scoring/games/yahtzee/sheet';
 
 const ALL_BUT_CHANCE = {
@@ -28,12 +24,16 @@ it('offers only the legal values of a box', async () => {
   expect(labels).toEqual(['0', '4', '8', '12', '16', '20']);
 });
 
-it('advances the turn after an entry, and returns to that player on undo', async () => {
+it('advances the turn after an entry', async () => {
   await renderYahtzee();
   enterBox('Fours', 12);
   expect(getSelectedTab()).toHaveAccessibleName('Mia, 0, to play');
   expect(screen.getByText('+12')).toBeVisible();
+});
 
+it('returns to the player whose entry is undone', async () => {
+  await renderYahtzee();
+  enterBox('Fours', 12);
   tap('Undo');
   expect(getSelectedTab()).toHaveAccessibleName('Ravi, 0, to play');
 });

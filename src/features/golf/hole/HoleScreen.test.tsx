@@ -21,40 +21,64 @@ it('overrides the green and returns it to automatic', async () => {
   expect(screen.getByRole('checkbox', { name: 'Green: Missed, automatic' })).not.toBeChecked();
 });
 
-it('hides the fairway on a par 3, and the Par button scores that par', async () => {
+it('hides the fairway on a par 3', async () => {
   await renderGame(FRONT_NINE);
   tap('Decrease par');
   expect(screen.queryByRole('radio', { name: /^Fairway/ })).toBeNull();
+});
+
+it('offers no par below 3', async () => {
+  await renderGame(FRONT_NINE);
+  tap('Decrease par');
   expect(screen.getByRole('button', { name: 'Decrease par' })).toBeDisabled();
+});
+
+it('scores the hole’s par for another golfer without selecting them', async () => {
+  await renderGame(FRONT_NINE);
+  tap('Decrease par');
   tap('Par for Mia');
   expect(screen.getByRole('button', { name: 'Mia, 3 strokes, Par' })).toBeVisible();
   expectSelection(1, 'Ravi');
 });
 
-it('clears a whole score, and undo returns to its hole and golfer', async () => {
-  await renderGame(FRONT_NINE);
-  tap(/^Mia, /);
-  tap('Fairway left', 'radio');
-  tap('6 strokes', 'radio');
-  tap('Clear Mia’s score');
-  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+describe('clearing a score', () => {
+  beforeEach(async () => {
+    await renderGame(FRONT_NINE);
+    tap(/^Mia, /);
+    tap('Fairway left', 'radio');
+    tap('6 strokes', 'radio');
+    tap('Clear Mia’s score');
+  });
 
-  tap('Go to hole 2');
-  tap('Undo');
-  expectSelection(1, 'Mia');
-  expect(screen.getByRole('radio', { name: '6 strokes' })).toBeChecked();
-  expect(screen.getByRole('radio', { name: 'Fairway left' })).toBeChecked();
+  it('clears every field', () => {
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+  });
+
+  it('is undone on its own hole and golfer', () => {
+    tap('Go to hole 2');
+    tap('Undo');
+    expectSelection(1, 'Mia');
+    expect(screen.getByRole('radio', { name: '6 strokes' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'Fairway left' })).toBeChecked();
+  });
 });
 
-it('opens a grid cell for editing, and resumes on that hole after a restart', async () => {
+async function openGridCell() {
   const services = await renderGame(FRONT_NINE, (stores, gameId) =>
     commitStrokes(stores, gameId, 0, EIGHT_PARS),
   );
   tap('Scorecard');
   tap('Ravi, hole 3, 4, E');
-  expectSelection(3, 'Ravi');
+  return services;
+}
 
-  await restartApp(services);
+it('opens a grid cell for editing', async () => {
+  await openGridCell();
+  expectSelection(3, 'Ravi');
+});
+
+it('resumes on the selected hole after a restart', async () => {
+  await restartApp(await openGridCell());
   tap(/^Resume/);
   expectSelection(3, 'Mia');
 });
