@@ -81,11 +81,12 @@ export function persistDatabase(
   }
 
   discardEntriesThrough(checkpointNumber);
+  // It stays open, so that sql.js copies the file into memory now and not during the app's startup.
   const replayClient = sqlite.openClient();
   for (const { statements } of entries) {
     for (const statement of statements) executeStatement(replayClient, statement);
   }
-  replayClient.closeSync();
+  replayClient.execSync('PRAGMA foreign_keys = OFF');
 
   return {
     exportRawFile: sqlite.exportRawFile,
