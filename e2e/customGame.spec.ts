@@ -5,7 +5,7 @@ import { openApp } from './support/openApp';
 import { getTapPoint, tap } from './support/tap';
 import { expect, test } from './support/test';
 
-async function startGame(page: Page): Promise<void> {
+async function startHeartsGame(page: Page): Promise<void> {
   await openApp(page);
   await tapButtons(page, /^Any game/);
   await page.getByLabel('Title').fill('Friday Hearts');
@@ -21,7 +21,7 @@ async function enterRound(page: Page, expressions: string[]): Promise<void> {
 }
 
 test('plays a game from first launch to a shared image', async ({ page }) => {
-  await startGame(page);
+  await startHeartsGame(page);
   await enterRound(page, ['25', '40', '0', '115']);
   await enterRound(page, ['3', '4', '16', '90']);
   await expect(page.getByText('Target reached — end game?')).toBeVisible();
@@ -36,7 +36,7 @@ test('plays a game from first launch to a shared image', async ({ page }) => {
 });
 
 test('enters the round 25, 40, 0, 115 in 13 taps', async ({ page }) => {
-  await startGame(page);
+  await startHeartsGame(page);
   const next = /^Next: /;
   const taps = ['Add round', '2', '5', next, '4', '0', next, '0', next, '1', '1', '5', 'Done'];
   await tapButtons(page, ...taps);
@@ -45,7 +45,7 @@ test('enters the round 25, 40, 0, 115 in 13 taps', async ({ page }) => {
 });
 
 test('keeps an entry when the page reloads right after it', async ({ page }) => {
-  await startGame(page);
+  await startHeartsGame(page);
   await tapButtons(page, 'Add round');
   await pressKeys(page, '13+5-2');
   await tapButtons(page, 'Next: Mia');
@@ -55,7 +55,7 @@ test('keeps an entry when the page reloads right after it', async ({ page }) => 
 });
 
 test('advances one player on a double tap of Next', async ({ page }) => {
-  await startGame(page);
+  await startHeartsGame(page);
   await tapButtons(page, 'Add round', '7');
   const { x, y } = await getTapPoint(getControl(page, 'Next: Mia'));
   // Explicit timestamps keep the two taps 100 ms apart on a machine of any speed.

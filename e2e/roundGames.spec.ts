@@ -1,6 +1,6 @@
-import { getControl, pressKeys, tapButtons } from './support/actions';
+import { getControl, pressKeys, selectPlayerTab, startGame, tapButtons } from './support/actions';
 import { openApp } from './support/openApp';
-import { bankFarkleTurn, selectPlayerTab, startGame } from './support/roundGames';
+import { bankFarkleTurn } from './support/farkleActions';
 import { tap } from './support/tap';
 import { expect, test } from './support/test';
 
@@ -9,7 +9,7 @@ const NAMES = ['Ravi', 'Mia'];
 test.beforeEach(({ page }) => openApp(page));
 
 test('plays Farkle to Results, with a reload in the middle of a turn', async ({ page }) => {
-  await startGame(page, /^Farkle/, NAMES);
+  await startGame(page, 'Farkle', NAMES);
   await bankFarkleTurn(page, 10_000);
   await expect(page.getByText('Final round — beat 10,000')).toBeVisible();
 
@@ -24,7 +24,7 @@ test('plays Farkle to Results, with a reload in the middle of a turn', async ({ 
 });
 
 test('plays Phase 10 to Results', async ({ page }) => {
-  await startGame(page, /^Phase 10/, NAMES);
+  await startGame(page, 'Phase 10', NAMES);
   for (let round = 1; round <= 10; round += 1) {
     await tapButtons(page, `Score round ${round}`);
     await pressKeys(page, 5);
@@ -37,7 +37,7 @@ test('plays Phase 10 to Results', async ({ page }) => {
 });
 
 test('plays UNO to Results and starts a rematch', async ({ page }) => {
-  await startGame(page, /^UNO/, NAMES);
+  await startGame(page, 'UNO', NAMES);
   await tapButtons(page, 'Score round 1');
   await selectPlayerTab(page, 'Ravi');
   await tapButtons(page, /^Number 7/, /^Skip/, /^Wild Draw Four/, 'Save', 'Score round 2');

@@ -1,6 +1,6 @@
-import { getControl, tapButtons } from './support/actions';
+import { getControl, selectPlayerTab, startGame, tapButtons } from './support/actions';
 import { openApp } from './support/openApp';
-import { enterBox, selectPlayer, startGame, tapRowCells } from './support/sheetActions';
+import { enterBox, tapRowCells } from './support/sheetActions';
 import { tap } from './support/tap';
 import { expect, test } from './support/test';
 
@@ -41,12 +41,12 @@ test('plays Qwixx to Results, with two locks on the last roll', async ({ page })
   await startGame(page, 'Qwixx', ['Ravi', 'Mia']);
   await tapRowCells(page, 'Red', [2, 4, 6, 8, 10, 12]);
   await tapRowCells(page, 'Blue', [11, 10, 8, 6, 4]);
-  await selectPlayer(page, 'Mia');
+  await selectPlayerTab(page, 'Mia');
   await tap(getControl(page, 'Penalty 1', 'checkbox'));
   await tapRowCells(page, 'Blue', [12, 9, 7, 5, 3, 'lock']);
 
   await tapButtons(page, 'Keep playing');
-  await selectPlayer(page, 'Ravi');
+  await selectPlayerTab(page, 'Ravi');
   await tapRowCells(page, 'Blue', [2]);
   await tapButtons(page, 'Mark it', 'End game');
   await tap(page.getByRole('dialog').getByRole('button', { name: 'End game' }));

@@ -1,4 +1,4 @@
-import { addPlayers, tapButtons } from '../support/actions';
+import { startGame } from '../support/actions';
 import { createGameStateFactories } from '../support/gameStates';
 import type { ScreenState } from '../support/screenStates';
 
@@ -7,11 +7,7 @@ const { createActiveState, createFinishedState } = createGameStateFactories('Any
 function createNewGameState(names: string[]): ScreenState {
   return {
     name: `no scores, ${names.length} playing`,
-    async open(page) {
-      await tapButtons(page, /^Any game/);
-      await addPlayers(page, names);
-      await tapButtons(page, 'Start');
-    },
+    open: (page) => startGame(page, 'Any game', names),
   };
 }
 

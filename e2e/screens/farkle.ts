@@ -1,6 +1,6 @@
-import { tapButtons } from '../support/actions';
+import { startGame, tapButtons } from '../support/actions';
 import { createGameStateFactories } from '../support/gameStates';
-import { bankFarkleTurn, startGame } from '../support/roundGames';
+import { bankFarkleTurn } from '../support/farkleActions';
 import type { ScreenState } from '../support/screenStates';
 
 const { createActiveState, createFinishedState } = createGameStateFactories('Farkle');
@@ -9,7 +9,7 @@ function createNewGameState(name: string, turns: number[], ...buttonNames: strin
   return {
     name,
     async open(page) {
-      await startGame(page, /^Farkle/, ['Ravi', 'Mia', 'Jonas']);
+      await startGame(page, 'Farkle', ['Ravi', 'Mia', 'Jonas']);
       for (const points of turns) await bankFarkleTurn(page, points);
       await tapButtons(page, ...buttonNames);
     },

@@ -1,6 +1,5 @@
-import { getControl, resumeGame, tapButtons } from '../support/actions';
+import { getControl, resumeGame, startGame, tapButtons } from '../support/actions';
 import { createGameStateFactories } from '../support/gameStates';
-import { startGame } from '../support/roundGames';
 import type { ScreenState } from '../support/screenStates';
 import { tap } from '../support/tap';
 
@@ -9,7 +8,7 @@ const OPEN_ROUND = /^(Score|Finish) round/;
 
 export const screenStates: ScreenState[] = [
   { name: 'new game', open: (page) => tapButtons(page, /^Phase 10/) },
-  { name: 'no scores', open: (page) => startGame(page, /^Phase 10/, ['Ravi', 'Mia', 'Jonas']) },
+  { name: 'no scores', open: (page) => startGame(page, 'Phase 10', ['Ravi', 'Mia', 'Jonas']) },
   createActiveState('playing', 'small'),
   createActiveState('8 players', 'edge-cases'),
   {

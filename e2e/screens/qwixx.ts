@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
 
+import { selectPlayerTab, startGame } from '../support/actions';
 import { createGameStateFactories } from '../support/gameStates';
 import type { ScreenState } from '../support/screenStates';
-import { openAnalysis, selectPlayer, startGame, tapRowCells } from '../support/sheetActions';
+import { openAnalysis, tapRowCells } from '../support/sheetActions';
 
 const { createActiveState, createFinishedState } = createGameStateFactories('Qwixx');
 
 async function closeGreenRow(page: Page): Promise<void> {
   await startGame(page, 'Qwixx', ['Ravi', 'Mia']);
   await tapRowCells(page, 'Green', [12, 10, 9, 7, 5, 'lock']);
-  await selectPlayer(page, 'Mia');
+  await selectPlayerTab(page, 'Mia');
   await tapRowCells(page, 'Red', [2, 3, 5, 6, 8]);
 }
 

@@ -1,15 +1,14 @@
 import { SAMPLE_PLAYER_NAMES } from '../../dev/samples/createGameState';
-import { resumeGame, tapButtons } from '../support/actions';
+import { resumeGame, selectPlayerTab, startGame, tapButtons } from '../support/actions';
 import { createGameStateFactories } from '../support/gameStates';
-import { selectPlayerTab, startGame } from '../support/roundGames';
 import type { ScreenState } from '../support/screenStates';
 
 const { createActiveState, createFinishedState } = createGameStateFactories('UNO');
 
 export const screenStates: ScreenState[] = [
   { name: 'new game', open: (page) => tapButtons(page, /^UNO/) },
-  { name: 'no scores', open: (page) => startGame(page, /^UNO/, ['Ravi', 'Mia', 'Jonas']) },
-  { name: 'no scores, 8 players', open: (page) => startGame(page, /^UNO/, SAMPLE_PLAYER_NAMES) },
+  { name: 'no scores', open: (page) => startGame(page, 'UNO', ['Ravi', 'Mia', 'Jonas']) },
+  { name: 'no scores, 8 players', open: (page) => startGame(page, 'UNO', SAMPLE_PLAYER_NAMES) },
   createActiveState('playing', 'small'),
   createActiveState('8 players', 'edge-cases'),
   createActiveState('pick winner, 8 players', 'edge-cases', /^Score round/),

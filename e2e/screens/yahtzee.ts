@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { resumeGame, tapButtons } from '../support/actions';
+import { resumeGame, selectPlayerTab, startGame, tapButtons } from '../support/actions';
 import { createGameStateFactories } from '../support/gameStates';
 import type { ScreenState } from '../support/screenStates';
-import { enterBox, openAnalysis, selectPlayer, startGame } from '../support/sheetActions';
+import { enterBox, openAnalysis } from '../support/sheetActions';
 
 const { createActiveState, createFinishedState } = createGameStateFactories('Yahtzee');
 
@@ -11,7 +11,7 @@ async function earnBothBonuses(page: Page): Promise<void> {
   await startGame(page, 'Yahtzee', ['Ravi', 'Mia']);
   for (const [box, value] of Object.entries({ Fours: 16, Fives: 20, Sixes: 30, Yahtzee: 50 })) {
     await enterBox(page, box, value);
-    await selectPlayer(page, 'Ravi');
+    await selectPlayerTab(page, 'Ravi');
   }
   await tapButtons(page, 'Increase Yahtzee bonus');
 }

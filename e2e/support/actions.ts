@@ -32,6 +32,17 @@ export async function addPlayers(page: Page, names: string[]): Promise<void> {
   }
 }
 
+/** Starts a game from Home with new players. `gameName` is the name on the game's Home tile. */
+export async function startGame(page: Page, gameName: string, names: string[]): Promise<void> {
+  await tapButtons(page, new RegExp(`^${gameName}`));
+  await addPlayers(page, names);
+  await tapButtons(page, 'Start');
+}
+
+export async function selectPlayerTab(page: Page, name: string): Promise<void> {
+  await tap(getControl(page, new RegExp(`^${name},`), 'tab'));
+}
+
 /** Opens, from Home, the newest game that the History filter `category` lists and `row` matches. */
 async function openFromHistory(page: Page, category: string, row: RegExp): Promise<void> {
   await tapButtons(page, /^History/);

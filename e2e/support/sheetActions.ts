@@ -1,18 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { addPlayers, getControl, openFinishedGame, tapButtons } from './actions';
+import { getControl, openFinishedGame, tapButtons } from './actions';
 import { tap } from './tap';
-
-/** Starts a game from Home with new players. */
-export async function startGame(page: Page, gameName: string, names: string[]): Promise<void> {
-  await tapButtons(page, new RegExp(`^${gameName}`));
-  await addPlayers(page, names);
-  await tapButtons(page, 'Start');
-}
-
-export async function selectPlayer(page: Page, name: string): Promise<void> {
-  await tap(getControl(page, new RegExp(`^${name},`), 'tab'));
-}
 
 /** Enters `value` in the selected player's Yahtzee box with the label `box`. */
 export async function enterBox(page: Page, box: string, value: number): Promise<void> {
