@@ -34,7 +34,7 @@ export function YahtzeeScoreScreen(): ReactNode {
   const commitChanges = useCommitChanges();
   const textWidth = useContentWidth() / Math.max(1, useWindowDimensions().fontScale);
   const turn = getYahtzeeTurn(state);
-  const { seat, selectSeat, selectChangedSeat } = useSelectedSeat(turn?.seat ?? 0);
+  const { seat, ownSeat, selectSeat, selectChangedSeat } = useSelectedSeat(turn?.seat ?? 0);
   const [entryBox, setEntryBox] = useState<YahtzeeBoxName | null>(null);
   const [isTableOpen, setIsTableOpen] = useState(false);
   const sheet = getYahtzeeSheet(state, seat);
@@ -45,7 +45,8 @@ export function YahtzeeScoreScreen(): ReactNode {
     const changes = createYahtzeeBoxChanges(state, seat, box, value);
     if (!commitChanges(changes)) return;
     setEntryBox(null);
-    if (!findNewBox(changes)) return;
+    // A guest who keeps their own sheet enters the next box there too.
+    if (!findNewBox(changes) || seat === ownSeat) return;
     // After the last box the sheet stays, so that a last bonus goes to the same player.
     selectSeat(getYahtzeeTurn(applyRowChanges(state, changes))?.seat ?? seat);
   }
