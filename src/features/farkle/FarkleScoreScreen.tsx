@@ -17,6 +17,7 @@ import {
 import { validateEntryOrder } from '../../scoring/validation';
 import { formatNumber } from '../../ui/format';
 import { useFeedback } from '../../ui/useFeedback';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { ChipPad } from './ChipPad';
 import { TurnButtons } from './TurnButtons';
 import { TurnCard } from './TurnCard';
@@ -28,6 +29,7 @@ import { useCurrentTurn } from './useCurrentTurn';
 export function FarkleScoreScreen(): ReactNode {
   const { state, isReadOnly } = useGame();
   const { showError } = useFeedback();
+  const isNarrow = useIsNarrowScreen();
   const progress = getFarkleProgress(state);
   const { turn, chips, points, unsavedTurn, addChip, removeChip, commitTurn } =
     useCurrentTurn(progress);
@@ -37,6 +39,7 @@ export function FarkleScoreScreen(): ReactNode {
   const [amountTurn, setAmountTurn] = useState<TurnKey | null>(null);
 
   const target = getFarkleTarget(state);
+  const targetText = `First to ${formatNumber(target)}`;
   const thresholdText = formatNumber(getFarkleEntryThreshold(state));
   const player = isReadOnly || progress.isFinalRoundComplete ? undefined : state.players[turn.seat];
 
@@ -51,7 +54,7 @@ export function FarkleScoreScreen(): ReactNode {
 
   return (
     <ScoreScreenFrame
-      subtitle={`First to ${formatNumber(target)} · ${thresholdText} to get on`}
+      subtitle={isNarrow ? targetText : `${targetText} · ${thresholdText} to get on`}
       isScrollable={false}
       isEntryOpen={editedTurn !== null || amountTurn !== null}
       footer={

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { formatNumber } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import type { CurrentTurn } from './useCurrentTurn';
 
 /** A larger amount does not fit the button on a small phone. The turn card shows it. */
-const MAX_BANK_LABEL_POINTS = 9950;
+const MAX_NARROW_LABEL_POINTS = 9950;
 
 interface TurnButtonsProps extends Pick<CurrentTurn, 'turn' | 'points' | 'commitTurn'> {
   onOpenLog(): void;
@@ -16,6 +17,7 @@ interface TurnButtonsProps extends Pick<CurrentTurn, 'turn' | 'points' | 'commit
 
 export function TurnButtons({ turn, points, commitTurn, onOpenLog }: TurnButtonsProps): ReactNode {
   const bankLabel = points > 0 ? `Bank ${formatNumber(points)}` : 'Bank';
+  const isAmountHidden = useIsNarrowScreen() && points > MAX_NARROW_LABEL_POINTS;
   return (
     <>
       <IconButton label="Turns" icon={Table2} variant="footer" onPress={onOpenLog} />
@@ -30,7 +32,7 @@ export function TurnButtons({ turn, points, commitTurn, onOpenLog }: TurnButtons
         />
       </View>
       <Button
-        label={points > MAX_BANK_LABEL_POINTS ? 'Bank' : bankLabel}
+        label={isAmountHidden ? 'Bank' : bankLabel}
         accessibleLabel={bankLabel}
         flex={1}
         isDisabled={points === 0}

@@ -22,6 +22,7 @@ import {
 import { getDealerSeat, getOpenRound, isRoundInProgress } from '../../scoring/rounds';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { PhaseGuideSheet } from './PhaseGuideSheet';
 import { PlayerPhaseCard } from './PlayerPhaseCard';
 
@@ -35,6 +36,7 @@ const CARD_KINDS: CardKind[] = [
 export function Phase10ScoreScreen(): ReactNode {
   const game = useGame();
   const { state, isReadOnly } = game;
+  const isNarrow = useIsNarrowScreen();
   // Deferred, so that the keypad above the cards responds before the cards render.
   const shownGame = useDeferredValue(game);
   const [entryCell, setEntryCell] = useState<RoundCell | null>(null);
@@ -50,7 +52,7 @@ export function Phase10ScoreScreen(): ReactNode {
 
   return (
     <ScoreScreenFrame
-      subtitle={`Round ${round} · ${dealer?.displayName} deals`}
+      subtitle={isNarrow ? `Round ${round}` : `Round ${round} · ${dealer?.displayName} deals`}
       isEntryOpen={entryCell !== null}
       headerAction={
         isReadOnly ? (

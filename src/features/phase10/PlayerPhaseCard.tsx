@@ -7,13 +7,13 @@ import type { RankedPlayer } from '../../components/standings/rankedPlayers';
 import { getStandingLabel } from '../../components/standings/ScoreText';
 import { getPhaseRequirement, PHASE_COUNT } from '../../scoring/games/phase10/phases';
 import { CountingNumber } from '../../ui/CountingNumber';
-import { Card, Column, Row, useContentWidth } from '../../ui/layout';
+import { Card, Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { PhaseTrack } from './PhaseTrack';
 
-const MIN_WIDTH_WITH_AVATAR = 330;
 const MAX_TOTAL_WIDTH = 84;
 
 interface PlayerPhaseCardProps extends RankedPlayer {
@@ -27,7 +27,7 @@ export const PlayerPhaseCard = memo(function PlayerPhaseCard({
   ...player
 }: PlayerPhaseCardProps): ReactNode {
   const styles = useStyles();
-  const hasAvatar = useContentWidth() >= MIN_WIDTH_WITH_AVATAR;
+  const hasAvatar = !useIsNarrowScreen();
   const { name, color, rank, total } = player;
   const phase = completedCount + 1;
   const phaseText = phase > PHASE_COUNT ? 'All ten phases' : `Phase ${phase}`;

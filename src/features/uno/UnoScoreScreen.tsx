@@ -14,6 +14,7 @@ import { useStores } from '../../store/StoresContext';
 import { Button } from '../../ui/Button';
 import { formatNumber } from '../../ui/format';
 import { useFeedback } from '../../ui/useFeedback';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { FirstRoundPrompt } from './FirstRoundPrompt';
 import { UnoRoundSheet, type UnoRoundSelection } from './UnoRoundSheet';
 
@@ -21,12 +22,14 @@ export function UnoScoreScreen(): ReactNode {
   const { state, isReadOnly } = useGame();
   const { games } = useStores();
   const { checkResult } = useFeedback();
+  const isNarrow = useIsNarrowScreen();
   const [selection, setSelection] = useState<UnoRoundSelection | null>(null);
   const [isEditingTarget, setIsEditingTarget] = useState(false);
 
   const target = state.game.target ?? DEFAULT_UNO_TARGET;
   const round = getOpenRound(state);
   const dealerSeat = getDealerSeat(state, round);
+  const targetText = `${isNarrow ? 'To' : 'First to'} ${formatNumber(target)}`;
 
   function saveTarget(nextTarget: number): void {
     const result = games.updateGameOptions(state.game.id, { ...state.game, target: nextTarget });
@@ -35,7 +38,7 @@ export function UnoScoreScreen(): ReactNode {
 
   return (
     <ScoreScreenFrame
-      subtitle={`First to ${formatNumber(target)} · ${state.players[dealerSeat]?.displayName} deals`}
+      subtitle={`${targetText} · ${state.players[dealerSeat]?.displayName} deals`}
       isScrollable={false}
       isEntryOpen={selection !== null || isEditingTarget}
       setupItems={[{ label: 'Change target', icon: Flag, onPress: () => setIsEditingTarget(true) }]}

@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { LOWER_BOX_NAMES, UPPER_BOX_NAMES } from '../../scoring/games/yahtzee/boxes';
 import type { YahtzeeSheet } from '../../scoring/games/yahtzee/sheet';
 import type { YahtzeeBoxName } from '../../scoring/types';
-import { useContentWidth } from '../../ui/layout';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { BoxCell } from './BoxCell';
 import { UpperBonusProgress } from './UpperBonusProgress';
 
-const NARROW_CONTENT_WIDTH = 340;
 const MAX_ROW_HEIGHT = 76;
 
 interface BoxGridProps {
@@ -22,7 +21,7 @@ interface BoxGridProps {
 
 /** The upper section beside the lower one. The rows share the parent's spare height. */
 export function BoxGrid({ sheet, onPressBox }: BoxGridProps): ReactNode {
-  const isNarrow = useContentWidth() < NARROW_CONTENT_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const renderBox = (box: YahtzeeBoxName): ReactNode => (
     <BoxCell box={box} value={sheet.values[box]} isNarrow={isNarrow} onPress={onPressBox} />
   );
