@@ -1,18 +1,30 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { PixelRatio, ScrollView, View } from 'react-native';
 
 import { buildScorecard, type ScorecardRow } from '../scoring/scorecard';
 import { formatNumber, NO_VALUE } from '../ui/format';
-import { Text } from '../ui/Text';
+import { Text, type TextVariant } from '../ui/Text';
 import { GOLD, RADII, SPACING } from '../ui/theme';
 import { createThemedStyles } from '../ui/ThemeProvider';
 import { useGame } from './GameContext';
 import { Avatar } from './players/Avatar';
 
 const LABEL_CHARACTER_WIDTH = 6.4;
+const MAX_LABEL_SCALE = 1.3;
 const MIN_NAMED_COLUMN_WIDTH = 44;
-/** A shorter number shrinks as if it had this length, so that a narrow table has even sizes. */
-const TYPICAL_TEXT_LENGTHS = { entry: 2, subtotal: 3, total: 3 };
+/** The share of a column that a number can fill, so that adjacent numbers stay apart. */
+const MAX_TEXT_WIDTH_FRACTION = 0.92;
+
+type RowKind = ScorecardRow['kind'];
+
+function formatValue(value: number | null): string {
+  return value === null ? NO_VALUE : formatNumber(value);
+}
+
+function getMaxTextLength(rows: ScorecardRow[], kind: RowKind): number {
+  const cells = rows.filter((row) => row.kind === kind).flatMap((row) => row.cells);
+  return cells.reduce((length, { value }) => Math.max(length, formatValue(value).length), 1);
+}
 
 interface ScorecardTableProps {
   width: number;
@@ -26,9 +38,18 @@ export function ScorecardTable({ width, maxHeight }: ScorecardTableProps): React
   const { state, rankedPlayers } = useGame();
   const rows = buildScorecard(state);
   const longestLabelLength = Math.max(...rows.map(({ label }) => label.length));
-  const labelWidth = Math.min(width * 0.3, longestLabelLength * LABEL_CHARACTER_WIDTH + SPACING.md);
+  const characterWidth =
+    LABEL_CHARACTER_WIDTH * Math.min(PixelRatio.getFontScale(), MAX_LABEL_SCALE);
+  const labelWidth = Math.min(width * 0.3, longestLabelLength * characterWidth + SPACING.md);
   const columnWidth = (width - 2 * SPACING.sm - labelWidth) / state.players.length;
   const leaderSeats = rankedPlayers.filter(({ rank }) => rank === 1).map(({ seat }) => seat);
+  const isWide = columnWidth >= MIN_NAMED_COLUMN_WIDTH;
+  const bodyVariant = isWide ? 'body' : 'caption';
+  const maxTextLengths = {
+    entry: getMaxTextLength(rows, 'entry'),
+    subtotal: getMaxTextLength(rows, 'subtotal'),
+    total: getMaxTextLength(rows, 'total'),
+  };
 
   function renderRow(row: ScorecardRow): ReactNode {
     return (
@@ -36,7 +57,7 @@ export function ScorecardTable({ width, maxHeight }: ScorecardTableProps): React
         <Text
           variant="tiny"
           color={row.kind === 'entry' ? 'textMuted' : 'text'}
-          allowFontScaling={false}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
           style={[styles.label, { width: labelWidth }]}
         >
           {row.label}
@@ -46,6 +67,8 @@ export function ScorecardTable({ width, maxHeight }: ScorecardTableProps): React
             key={seat}
             {...cell}
             kind={row.kind}
+            variant={row.kind === 'total' ? 'label' : bodyVariant}
+            maxTextLength={maxTextLengths[row.kind]}
             width={columnWidth}
             label={`${state.players[seat]?.displayName}, ${row.label}`}
             isLeading={row.kind === 'total' && leaderSeats.includes(seat)}
@@ -62,7 +85,7 @@ export function ScorecardTable({ width, maxHeight }: ScorecardTableProps): React
         {state.players.map(({ seat, displayName, color }) => (
           <View key={seat} style={[styles.cell, { width: columnWidth }]}>
             <Avatar name={displayName} color={color} size={Math.min(30, columnWidth - 2)} />
-            {columnWidth >= MIN_NAMED_COLUMN_WIDTH && (
+            {isWide && (
               <Text variant="tiny" numberOfLines={1} allowFontScaling={false} style={styles.name}>
                 {displayName}
               </Text>
@@ -83,32 +106,47 @@ export function ScorecardTable({ width, maxHeight }: ScorecardTableProps): React
 }
 
 type CellProps = ScorecardRow['cells'][number] & {
-  kind: ScorecardRow['kind'];
+  kind: RowKind;
+  variant: TextVariant;
+  /** Every number shrinks as if it had this length, so that rows of one kind have one size. */
+  maxTextLength: number;
   label: string;
   width: number;
   isLeading: boolean;
 };
 
-function Cell({ value, note, kind, label, width, isLeading }: CellProps): ReactNode {
+function Cell(props: CellProps): ReactNode {
+  const { value, note, kind, variant, maxTextLength, label, width, isLeading } = props;
   const styles = useStyles();
-  const text = value === null ? NO_VALUE : formatNumber(value);
+  const text = formatValue(value);
   return (
     <View
       accessible
       role="img"
       aria-label={[label, value === null ? 'empty' : text, note].filter(Boolean).join(', ')}
-      style={[styles.cell, isLeading && styles.leading, { width }]}
+      style={[
+        styles.cell,
+        note !== undefined && styles.cellWithNote,
+        isLeading && styles.leading,
+        { width },
+      ]}
     >
       <Text
-        variant={kind === 'total' ? 'label' : 'caption'}
+        variant={variant}
         weight={kind === 'entry' ? 'regular' : 'bold'}
         color={isLeading ? 'ink' : value === null ? 'textMuted' : 'text'}
-        fitWidth={(width - 2) * Math.min(1, text.length / TYPICAL_TEXT_LENGTHS[kind])}
+        fitWidth={(width * MAX_TEXT_WIDTH_FRACTION * text.length) / maxTextLength}
       >
         {text}
       </Text>
       {note !== undefined && (
-        <Text variant="tiny" color={isLeading ? 'ink' : 'textMuted'} fitWidth={width}>
+        <Text
+          variant="tiny"
+          weight={kind === 'entry' ? 'regular' : 'semibold'}
+          style={styles.note}
+          color={isLeading ? 'ink' : 'textMuted'}
+          fitWidth={width}
+        >
           {note}
         </Text>
       )}
@@ -121,7 +159,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', paddingBottom: SPACING.xs },
   name: { maxWidth: '100%', paddingHorizontal: 2 },
   row: { flexDirection: 'row', alignItems: 'center', minHeight: 26 },
-  entry: { borderTopWidth: 1, borderColor: colors.background },
+  entry: { borderTopWidth: 1, borderColor: colors.surfaceMuted },
   subtotal: {
     minHeight: 24,
     marginVertical: 1,
@@ -136,5 +174,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   label: { paddingLeft: 6 },
   cell: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  cellWithNote: { paddingVertical: SPACING.xs },
+  note: { marginTop: -2 },
   leading: { borderRadius: RADII.control - 2, backgroundColor: GOLD },
 }));

@@ -6,6 +6,9 @@ import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 
+/** The same limit as the cells above the card. */
+const MAX_FONT_SCALE = 1.3;
+
 interface CounterCardProps {
   title: string;
   caption: string;
@@ -26,8 +29,10 @@ export function CounterCard({
   return (
     <View style={[styles.card, isShortScreen && styles.compact, isOnSurface && styles.onSurface]}>
       <View>
-        <Text weight="semibold">{title}</Text>
-        <Text variant="caption" color="textMuted">
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {caption}
         </Text>
       </View>

@@ -4,6 +4,8 @@ import { YAHTZEE_BOXES } from '../../scoring/games/yahtzee/boxes';
 import type { YahtzeeBoxName } from '../../scoring/types';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
 import { ValueGrid } from './ValueGrid';
 
 interface BoxValueSheetProps {
@@ -27,16 +29,18 @@ export function BoxValueSheet({
 }: BoxValueSheetProps): ReactNode {
   const { label, rule } = YAHTZEE_BOXES[box];
   return (
-    <BottomSheet
-      title={`${label} for ${playerName}`}
-      subtitle={`Scores ${rule}`}
-      onClose={onClose}
-      headerAction={
-        storedValue !== undefined && (
+    <BottomSheet title={`${label} for ${playerName}`} onClose={onClose}>
+      {/* Below the header, so that the player's name keeps the header's width. */}
+      <Row>
+        <Column fill>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+            {`Scores ${rule}`}
+          </Text>
+        </Column>
+        {storedValue !== undefined && (
           <Button label="Clear" variant="secondary" size="small" onPress={() => onSelect(null)} />
-        )
-      }
-    >
+        )}
+      </Row>
       {children}
       <ValueGrid box={box} storedValue={storedValue} onSelect={onSelect} />
     </BottomSheet>
