@@ -7,10 +7,12 @@ import { App } from '../src/App';
 import { APP_RENDER_MARK } from './preview/constants';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { parsePreviewOptions } from './preview/parsePreviewOptions';
+import { preventTapFocus } from './preview/preventTapFocus';
 import { showStatus } from './preview/showStatus';
 
 async function startPreview(): Promise<void> {
   const services = await createPreviewServices(parsePreviewOptions(location.search));
+  preventTapFocus();
   performance.mark(APP_RENDER_MARK);
   registerRootComponent(() => createElement(App, { services }));
 }
