@@ -1,5 +1,5 @@
 import Table2 from 'lucide-react-native/icons/table-2';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { EndGameDialog } from '../../../components/frame/EndGameDialog';
@@ -26,6 +26,9 @@ export function HoleScreen(): ReactNode {
   const { selection, selectHole, selectChangedRow, setPar, updateScore } = useHoleEditor();
   const [overlay, setOverlay] = useState<'grid' | 'endGame' | null>(null);
   const { hole } = selection;
+  // On a new hole the hero paints first, and the golfers follow as they slide in.
+  const deferredSelection = useDeferredValue(selection);
+  const listSelection = deferredSelection.hole === hole ? selection : deferredSelection;
   const holes = getHoleNumbers(game);
   const incompleteHoles = getIncompleteHoles(state);
   const openGrid = (): void => setOverlay('grid');
@@ -67,7 +70,7 @@ export function HoleScreen(): ReactNode {
       <HoleSwipeProvider hole={hole} onSelectHole={selectHole}>
         {isHeroPinned && hero}
         <GolferList
-          selection={selection}
+          selection={listSelection}
           header={!isHeroPinned && hero}
           footer={players.length === 1 && <CurrentNine hole={hole} onSelectHole={selectHole} />}
           onSelect={selectHole}
