@@ -62,11 +62,11 @@ describe('a join request', () => {
     expect(guest.games.getGame(gameId).ok).toBe(false);
   });
 
-  it('disappears from the host when it is cancelled', async () => {
+  it('disappears from the host when it is canceled', async () => {
     const { host, guest, requestId, result } = await createJoinRequest();
     guest.guest.cancelJoin();
     await advanceTime();
-    expect(await result).toMatchObject({ failure: { code: 'cancelled' } });
+    expect(await result).toMatchObject({ failure: { code: 'canceled' } });
     expect(getHostedSession(host).requests).toEqual([]);
     expect(host.host.approveRequest(requestId)).toMatchObject({ failure: { code: 'requestGone' } });
   });

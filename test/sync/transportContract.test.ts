@@ -187,13 +187,13 @@ describe.each([
     expect(host.peers).toHaveLength(1);
   });
 
-  it('rejects a connect that is cancelled', async () => {
+  it('rejects a connect that is canceled', async () => {
     const controller = new AbortController();
 
     const result = getTransport(createDevice('guest')).connect(host.address, controller.signal);
     controller.abort();
 
-    await expect(result).rejects.toMatchObject({ reason: 'cancelled' });
+    await expect(result).rejects.toMatchObject({ reason: 'canceled' });
   });
 
   it('finds no game after the listener closed, even if it is refreshed', async () => {

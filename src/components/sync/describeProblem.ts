@@ -79,7 +79,7 @@ const DESCRIPTIONS: Record<GuestProblem, ProblemDescription> = {
     message: 'Ask the host to keep the app open and nearby, then try again.',
   },
   timeout: CONNECTION_FAILURE,
-  cancelled: CONNECTION_FAILURE,
+  canceled: CONNECTION_FAILURE,
   failed: CONNECTION_FAILURE,
   connectionLost: { ...CONNECTION_FAILURE, title: 'The connection dropped' },
   protocolError: {

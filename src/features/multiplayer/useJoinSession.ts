@@ -25,7 +25,7 @@ export function useJoinSession(): (address: HostAddress, name: string) => Promis
   return async (address, name) => {
     const result = await guest.joinSession(address, name);
     if (!result.ok) {
-      if (result.failure.code !== 'cancelled') playHaptic('error');
+      if (result.failure.code !== 'canceled') playHaptic('error');
       return;
     }
     const gameId = result.value;

@@ -80,7 +80,7 @@ export class Guest {
     });
   }
 
-  /** Ends a running attempt, which resolves with the code `cancelled`, or clears a failed one. */
+  /** Ends a running attempt, which resolves with the code `canceled`, or clears a failed one. */
   cancelJoin(): void {
     this.abortAttempt();
     this.publishStatus(IDLE);
@@ -131,7 +131,7 @@ export class Guest {
 
   private abortAttempt(): void {
     this.attempt?.link.leaveSession();
-    this.attempt?.resolve(createJoinFailure('cancelled'));
+    this.attempt?.resolve(createJoinFailure('canceled'));
     this.attempt = null;
   }
 

@@ -13,7 +13,7 @@ export type TransportFailureReason =
   /** This phone lacks Bluetooth LE or, when listening, its peripheral role. */
   | 'unsupported'
   | 'timeout'
-  | 'cancelled'
+  | 'canceled'
   /** Any other failure of the system's network stack. A retry can succeed. */
   | 'failed';
 

@@ -4,7 +4,7 @@ import type { Connection } from './types';
 export const CONNECT_TIMEOUT_MS = 5000;
 
 export interface ConnectAttempt {
-  /** Settles as `promise` does, or rejects once the attempt is cancelled or has timed out. */
+  /** Settles as `promise` does, or rejects once the attempt is canceled or has timed out. */
   waitFor<Result>(promise: Promise<Result>): Promise<Result>;
   /** Starts the connect timeout. `getError` can return a more specific cause than `timeout`. */
   startTimeout(getError: () => TransportError | null): void;
@@ -16,7 +16,7 @@ export async function runConnectAttempt(
   connect: (attempt: ConnectAttempt) => Promise<Connection>,
 ): Promise<Connection> {
   const createCancelError = (): TransportError =>
-    new TransportError('cancelled', 'Connect signal was aborted');
+    new TransportError('canceled', 'Connect signal was aborted');
   if (signal?.aborted) throw createCancelError();
 
   let interrupt: (error: TransportError) => void;

@@ -66,7 +66,7 @@ export interface Transport {
   listen(options: ListenOptions): Promise<Listener>;
   /**
    * Times out after 5 s, not counting a Bluetooth prompt. Aborting `signal` before the promise
-   * settles rejects it with the reason `cancelled`; aborting it later has no effect.
+   * settles rejects it with the reason `canceled`; aborting it later has no effect.
    */
   connect(address: HostAddress, signal?: AbortSignal): Promise<Connection>;
 }
