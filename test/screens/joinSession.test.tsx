@@ -61,7 +61,8 @@ it('says which phone needs an update', async () => {
     await createPeer('newer')
   ).transports.wifi.listen({
     label: 'Ada',
-    onConnection: (connection) => connection.send(encodeFrame(JSON.stringify({ v: 2, kind: 'wait' }))),
+    onConnection: (connection) =>
+      connection.send(encodeFrame(JSON.stringify({ v: 2, kind: 'wait' }))),
     onLost: () => undefined,
   });
   await submitJoinCode(listener.getAddress().joinCode);
