@@ -79,16 +79,16 @@ export function selectLastPlayedActiveGame(database: Database): GameListing | un
     .get();
 }
 
-/** Returns the newest games of `type` that were set up on this device. */
+/** Returns the newest games that were set up on this device. A null `type` matches every type. */
 export function selectRecentOwnGames(
   database: Database,
-  type: GameType,
+  type: GameType | null,
   limit: number,
 ): GameListing[] {
   return database
     .select(LISTING_COLUMNS)
     .from(games)
-    .where(and(eq(games.type, type), isNull(games.sessionId)))
+    .where(and(type ? eq(games.type, type) : undefined, isNull(games.sessionId)))
     .orderBy(...NEWEST_FIRST)
     .limit(limit)
     .all();

@@ -14,6 +14,13 @@ it('starts a repeat game in two taps', async () => {
   expect(screen.getByText('Lowest wins · Ravi deals')).toBeVisible();
 });
 
+it('starts the first game of a type with the last players and the default options', async () => {
+  await renderApp((stores) => createGame(stores, { target: 100 }));
+  tap(/^UNO/);
+  tap('Start');
+  expect(screen.getByText('First to 500 · Ravi deals')).toBeVisible();
+});
+
 it('returns from the score screen to Home', async () => {
   await renderRepeatGame();
   tap('Start');
