@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
+import { useRequiredContext } from '../platform/useRequiredContext';
 import { Button } from './Button';
 import { Column, Row } from './layout';
 import { ModalLayer, useOverlayProgress } from './ModalLayer';
@@ -27,38 +28,56 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
+// The slots read this, so that a key press renders the content and not the animated panel.
+const ContentContext = createContext<Omit<BottomSheetProps, 'title' | 'onClose'> | null>(null);
+
 /** Open while mounted. It can be rendered anywhere inside a `Screen`. */
-export function BottomSheet(props: BottomSheetProps): ReactNode {
+export function BottomSheet({ title, onClose, ...content }: BottomSheetProps): ReactNode {
+  const closeSheet = useLatestCallback(onClose);
   return (
     <Portal>
-      <ModalLayer placement="bottom" onDismiss={props.onClose}>
-        <SheetPanel {...props} />
-      </ModalLayer>
+      <ContentContext value={content}>
+        <ModalLayer placement="bottom" onDismiss={closeSheet}>
+          <SheetPanel title={title} onClose={closeSheet} />
+        </ModalLayer>
+      </ContentContext>
     </Portal>
   );
 }
 
-function SheetPanel({
-  title,
-  subtitle,
-  onClose,
-  headerAction,
-  footer,
-  children,
-}: BottomSheetProps): ReactNode {
+function Slot({ name }: { name: 'headerAction' | 'children' }): ReactNode {
+  return useRequiredContext(ContentContext, 'ContentContext')[name];
+}
+
+function Subtitle(): ReactNode {
+  const { subtitle } = useRequiredContext(ContentContext, 'ContentContext');
+  return (
+    subtitle !== undefined && (
+      <Text variant="caption" color="textMuted">
+        {subtitle}
+      </Text>
+    )
+  );
+}
+
+function Footer(): ReactNode {
+  const styles = useStyles();
+  const { footer } = useRequiredContext(ContentContext, 'ContentContext');
+  return footer && <View style={styles.footer}>{footer}</View>;
+}
+
+function SheetPanel({ title, onClose }: Pick<BottomSheetProps, 'title' | 'onClose'>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const progress = useOverlayProgress();
   const dragDistance = useSharedValue(0);
 
-  const closeSheet = useLatestCallback(onClose);
-
   const dragGesture = Gesture.Pan()
     .activeOffsetY(SPACING.md)
     .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(closeSheet);
+      if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
       dragDistance.set(withSpring(0));
     });
 
@@ -75,7 +94,7 @@ function SheetPanel({
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={closeSheet}
+      onAccessibilityEscape={onClose}
       style={[styles.panel, insetStyle, positionStyle]}
     >
       <GestureDetector gesture={dragGesture}>
@@ -86,14 +105,10 @@ function SheetPanel({
               <Text variant="heading" role="heading" numberOfLines={2}>
                 {title}
               </Text>
-              {subtitle !== undefined && (
-                <Text variant="caption" color="textMuted">
-                  {subtitle}
-                </Text>
-              )}
+              <Subtitle />
             </Column>
-            {headerAction}
-            <Button label="Close" variant="plain" size="small" onPress={closeSheet} />
+            <Slot name="headerAction" />
+            <Button label="Close" variant="plain" size="small" onPress={onClose} />
           </Row>
         </View>
       </GestureDetector>
@@ -103,9 +118,9 @@ function SheetPanel({
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
       >
-        {children}
+        <Slot name="children" />
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      <Footer />
     </Animated.View>
   );
 }
