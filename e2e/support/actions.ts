@@ -21,7 +21,7 @@ export function getKeypadKeys(page: Page, expression: string | number): Locator[
 }
 
 export async function pressKeys(page: Page, expression: string | number): Promise<void> {
-  for (const key of getKeypadKeys(page, expression)) await key.tap();
+  for (const key of getKeypadKeys(page, expression)) await tap(key);
 }
 
 /** Creates players on the New Game screen. */

@@ -3,10 +3,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 
 import { IconButton } from './IconButton';
-import { Column, Row, useContentWidth } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './Text';
-
-const NARROW_CONTENT_WIDTH = 330;
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface HeaderProps {
   title: string;
@@ -17,7 +16,7 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, children }: HeaderProps): ReactNode {
   const navigation = useNavigation();
-  const isNarrow = useContentWidth() < NARROW_CONTENT_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row gap={isNarrow ? 'sm' : 'md'}>
       <IconButton label="Back" icon={ChevronLeft} onPress={() => navigation.goBack()} />

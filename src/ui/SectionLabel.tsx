@@ -5,7 +5,13 @@ import { Text } from './Text';
 
 export function SectionLabel({ children }: { children: string }): ReactNode {
   return (
-    <Text variant="caption" weight="semibold" color="textMuted" style={styles.label}>
+    <Text
+      variant="caption"
+      weight="semibold"
+      color="textMuted"
+      maxFontSizeMultiplier={1.5}
+      style={styles.label}
+    >
       {children}
     </Text>
   );

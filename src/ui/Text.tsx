@@ -29,8 +29,9 @@ const DIGIT_WIDTH_RATIO = 0.62;
 const BASE_STYLE: TextStyle = {
   fontVariant: ['tabular-nums'],
   includeFontPadding: false,
-  // Without this, a right-to-left name would align away from its avatar.
+  // Without these, a right-to-left name would leave its avatar and reverse its sentence.
   textAlign: 'left',
+  writingDirection: 'ltr',
 };
 
 export type TextVariant = keyof typeof VARIANTS;

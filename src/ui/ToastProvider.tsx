@@ -9,14 +9,15 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { MotionView, useTimingTransition } from './motion';
 import { Text } from './Text';
-import { BUTTON_HEIGHT, MAX_SCREEN_WIDTH, RADII, SPACING } from './theme';
+import { MAX_SCREEN_WIDTH, RADII, SPACING } from './theme';
 import { createThemedStyles, ThemeProvider, useTheme } from './ThemeProvider';
 
 const TOAST_DURATION_MS = 4000;
+const HEADER_HEIGHT = 60;
 
 interface Toast {
   message: string;
-  /** An error appears at the top, clear of the keypad; other toasts appear above the footer. */
+  /** An error covers the header. Other toasts appear below it, so that Undo stays in reach. */
   isError?: boolean;
   action?: { label: string; onPress(): void };
 }
@@ -59,13 +60,12 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNo
   const insets = useSafeAreaInsets();
   const transition = useTimingTransition();
   const { message, isError, action } = toast;
-  const position = isError
-    ? { top: insets.top + SPACING.xs }
-    : { bottom: Math.max(insets.bottom, SPACING.md) + BUTTON_HEIGHT + SPACING.md };
+  // Never at the bottom, where it would cover the controls that enter scores.
+  const top = insets.top + (isError ? SPACING.xs : HEADER_HEIGHT);
   return (
-    <View style={[styles.layer, position]}>
+    <View style={[styles.layer, { top }]}>
       <MotionView
-        from={{ translateY: isError ? -SPACING.lg : SPACING.lg }}
+        from={{ translateY: -SPACING.lg }}
         animate={{ translateY: 0 }}
         transition={transition}
         style={[styles.toast, action ? styles.withAction : styles.inert]}

@@ -12,6 +12,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { useDiscardConfirmation } from '../../ui/useDiscardConfirmation';
 import { PointsPad } from '../cards/PointsPad';
 import { usePointsInput, type CardKind } from '../cards/usePointsInput';
+import { pickInitialSeat } from '../findOwnSeat';
 import { useCommitChanges, useGame } from '../GameContext';
 import { ExpressionDisplay } from '../keypad/ExpressionDisplay';
 import { PlayerTabs } from '../players/PlayerTabs';
@@ -21,15 +22,16 @@ export interface RoundCell {
   seat: number;
 }
 
-function findEmptySeat(state: GameState, round: number, firstSeat: number): number | undefined {
-  return state.players.slice(firstSeat).find(({ seat }) => !findRoundEntry(state, seat, round))
-    ?.seat;
+function getEmptySeats(state: GameState, round: number): number[] {
+  return state.players
+    .map(({ seat }) => seat)
+    .filter((seat) => !findRoundEntry(state, seat, round));
 }
 
 /** Returns the cell that "Add round" opens on. */
 export function getFirstOpenCell(state: GameState): RoundCell {
   const round = getOpenRound(state);
-  return { round, seat: findEmptySeat(state, round, 0) ?? 0 };
+  return { round, seat: pickInitialSeat(state, getEmptySeats(state, round)) };
 }
 
 /** A null `entry` clears the cell. */
@@ -87,7 +89,9 @@ export function RoundEntrySheet({
 
   const entry = createEntry(cell, input.value, editedMeta ?? stored?.meta ?? {});
   const isEdited = input.isEdited || editedMeta !== null;
-  const nextSeat = isCorrection ? undefined : findEmptySeat(state, round, seat + 1);
+  const nextSeat = isCorrection
+    ? undefined
+    : getEmptySeats(state, round).find((other) => other > seat);
   const nextName = nextSeat === undefined ? null : state.players[nextSeat]?.displayName;
   const total = result.standings[seat]?.total ?? 0;
   const newTotal = total - (stored?.points ?? 0) + (entry?.points ?? 0);

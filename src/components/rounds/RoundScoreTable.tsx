@@ -31,11 +31,11 @@ interface RoundScoreTableProps {
 }
 
 /** Returns the stored rounds, newest first, after an empty one if a new round can be started. */
-function buildRounds(state: GameState, isReadOnly: boolean): RoundCells[] {
+function buildRounds(state: GameState, canAddRound: boolean): RoundCells[] {
   const cellsByRound = buildScorecard(state)
     .filter(({ kind }) => kind === 'entry')
     .map(({ cells }): ScorecardRow['cells'] => cells);
-  if (cellsByRound.length === 0 || (!isReadOnly && getOpenRound(state) > cellsByRound.length)) {
+  if (cellsByRound.length === 0 || (canAddRound && getOpenRound(state) > cellsByRound.length)) {
     cellsByRound.push(state.players.map(() => ({ value: null })));
   }
   return cellsByRound.map((cells, index) => ({ round: index + 1, cells })).reverse();
@@ -49,10 +49,12 @@ export function RoundScoreTable({
 }: RoundScoreTableProps): ReactNode {
   const styles = useStyles();
   // Deferred, so that the keypad above the table responds before the table renders.
-  const { state, rankedPlayers, isReadOnly } = useDeferredValue(useGame());
+  const { state, result, rankedPlayers, isReadOnly } = useDeferredValue(useGame());
   const scrollView = useRef<ScrollView>(null);
   const [listHeight, setListHeight] = useState(0);
-  const rounds = buildRounds(state, isReadOnly);
+  // After Farkle's final round, only corrections are accepted.
+  const isClosed = isReadOnly || (state.game.type === 'farkle' && result.isEndConditionMet);
+  const rounds = buildRounds(state, !isClosed);
 
   const availableWidth = useContentWidth() - SPACING.sm - ROUND_COLUMN_WIDTH;
   const totalWidths = rankedPlayers.map(({ total }) =>

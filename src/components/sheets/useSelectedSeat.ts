@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { RowChange } from '../../scoring/types';
-import { findSeatLink } from '../../sync/guest/seatLinks';
+import { findOwnSeat } from '../findOwnSeat';
 import { useGame } from '../GameContext';
 
 interface SeatSelection {
@@ -21,7 +21,7 @@ interface SeatSelection {
 export function useSelectedSeat(initialSeat: number): SeatSelection {
   const { state, rankedPlayers } = useGame();
   const leaderSeat = rankedPlayers[0]?.seat ?? initialSeat;
-  const ownSeat = state.game.sessionId === null ? undefined : findSeatLink(state.players)?.seat;
+  const ownSeat = findOwnSeat(state);
   const [defaultSeat] = useState(state.game.status === 'active' ? initialSeat : leaderSeat);
   const [selectedSeat, selectSeat] = useState<number | null>(null);
 

@@ -8,6 +8,7 @@ import { Text } from '../../ui/Text';
 import { RADII, SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 import { useGame } from '../GameContext';
+import { Avatar } from '../players/Avatar';
 import { Medal } from './Medal';
 import type { RankedPlayer } from './rankedPlayers';
 import { getStandingLabel } from './ScoreText';
@@ -59,7 +60,7 @@ const StandingRow = memo(function StandingRow({
   const { rank, name, color, total, detail } = player;
   return (
     <Row gap="md" accessible role="img" aria-label={getStandingLabel(player)}>
-      <Medal rank={rank} />
+      {rank === null ? <Avatar name={name} color={color} size={26} /> : <Medal rank={rank} />}
       <Column fill style={styles.body}>
         <Row gap="xs" style={styles.heading}>
           <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>

@@ -18,6 +18,7 @@ import { getDealerSeat, getOpenRound } from '../../scoring/rounds';
 import { Button } from '../../ui/Button';
 import { Card, CARD_PADDING, useContentWidth, useIsShortScreen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { EditSetupSheet } from './EditSetupSheet';
 import { LatePlayerSheet } from './LatePlayerSheet';
 import { TargetProgress } from './TargetProgress';
@@ -29,6 +30,7 @@ export function CustomScoreScreen(): ReactNode {
   // Deferred, so that the keypad above the podium responds before the podium renders.
   const shownPlayers = useDeferredValue(rankedPlayers);
   const podiumWidth = useContentWidth() - 2 * CARD_PADDING;
+  const isNarrow = useIsNarrowScreen();
   const podiumSize = useIsShortScreen() ? 'compact' : 'regular';
 
   const { winMode, target } = state.game;
@@ -39,7 +41,7 @@ export function CustomScoreScreen(): ReactNode {
 
   return (
     <ScoreScreenFrame
-      subtitle={dealer ? `${winRule} · ${dealer.displayName} deals` : winRule}
+      subtitle={dealer && !isNarrow ? `${winRule} · ${dealer.displayName} deals` : winRule}
       isScrollable={false}
       isEntryOpen={entryCell !== null}
       setupItems={[

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { number, object } from 'yup';
 
+import { pickInitialSeat } from '../../../components/findOwnSeat';
 import { useCommitChanges, useGame } from '../../../components/GameContext';
 import { useGameDraft } from '../../../components/useGameDraft';
 import { getHoleNumbers } from '../../../scoring/games/golf/course';
@@ -22,7 +23,7 @@ export interface Selection {
 interface HoleEditor {
   /** A new object asks the dials to scroll to their initial positions. */
   selection: Selection;
-  /** `seat` defaults to the first golfer without strokes. A hole outside the round is ignored. */
+  /** `seat` defaults to a golfer without strokes. A hole outside the round is ignored. */
   selectHole(hole: number, seat?: number): void;
   selectChangedRow(changes: RowChange[]): void;
   setPar(par: number): void;
@@ -30,7 +31,7 @@ interface HoleEditor {
 }
 
 function createSelection(state: GameState, hole: number, seat?: number): Selection {
-  return { hole, seat: seat ?? getUnplayedSeats(state, hole)[0] ?? 0 };
+  return { hole, seat: seat ?? pickInitialSeat(state, getUnplayedSeats(state, hole)) };
 }
 
 function getInitialHole(state: GameState, savedHole: number | undefined): number {
