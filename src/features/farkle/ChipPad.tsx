@@ -12,6 +12,8 @@ import { createThemedStyles } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
 
 const COLUMN_COUNT = 4;
+/** Every label shrinks as if it had this length, so that all chips have one text size. */
+const MAX_LABEL_LENGTH = 5;
 
 interface ChipPadProps {
   hasChips: boolean;
@@ -31,7 +33,11 @@ export function ChipPad({
   const height = useIsShortScreen() ? MIN_TOUCH_SIZE : BUTTON_HEIGHT;
   const chipStyle = [styles.chip, { width, height }];
   const renderLabel = (label: string): ReactNode => (
-    <Text variant="heading" weight="semibold" fitWidth={width - SPACING.xs}>
+    <Text
+      variant="heading"
+      weight="semibold"
+      fitWidth={((width - SPACING.xs) * label.length) / MAX_LABEL_LENGTH}
+    >
       {label}
     </Text>
   );

@@ -1,6 +1,6 @@
 import Table2 from 'lucide-react-native/icons/table-2';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../ui/Button';
 import { formatNumber } from '../../ui/format';
@@ -8,8 +8,7 @@ import { IconButton } from '../../ui/IconButton';
 import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import type { CurrentTurn } from './useCurrentTurn';
 
-/** A larger amount does not fit the button on a small phone. The turn card shows it. */
-const MAX_NARROW_LABEL_POINTS = 9950;
+const MAX_SHORT_LABEL_POINTS = 9950;
 
 interface TurnButtonsProps extends Pick<CurrentTurn, 'turn' | 'points' | 'commitTurn'> {
   onOpenLog(): void;
@@ -17,7 +16,11 @@ interface TurnButtonsProps extends Pick<CurrentTurn, 'turn' | 'points' | 'commit
 
 export function TurnButtons({ turn, points, commitTurn, onOpenLog }: TurnButtonsProps): ReactNode {
   const bankLabel = points > 0 ? `Bank ${formatNumber(points)}` : 'Bank';
-  const isAmountHidden = useIsNarrowScreen() && points > MAX_NARROW_LABEL_POINTS;
+  const isNarrow = useIsNarrowScreen();
+  const isLargeText = useWindowDimensions().fontScale > 1;
+  const isLongLabel = points > MAX_SHORT_LABEL_POINTS;
+  // A wrapped label would move the chips during a turn. The turn card shows the amount.
+  const isAmountHidden = isNarrow ? isLargeText || isLongLabel : isLargeText && isLongLabel;
   return (
     <>
       <IconButton label="Turns" icon={Table2} variant="footer" onPress={onOpenLog} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatNumber } from '../../ui/format';
 import { Column, Row, useContentWidth, useIsShortScreen } from '../../ui/layout';
@@ -8,6 +8,8 @@ import { RADII, SPACING } from '../../ui/theme';
 
 const MAX_TEXT_SCALE = 1.3;
 const MAX_PLAYER_COUNT_WITH_GIANT_POINTS = 5;
+/** From this height, the giant points fit below the standings of eight players. */
+const TALL_SCREEN_HEIGHT = 1000;
 
 interface TurnCardProps {
   name: string;
@@ -25,7 +27,9 @@ export function TurnCard(props: TurnCardProps): ReactNode {
   const { name, color, points, caption, outlook, playerCount } = props;
   const innerWidth = useContentWidth() - 2 * SPACING.lg;
   const isShortScreen = useIsShortScreen();
-  const isGiant = !isShortScreen && playerCount <= MAX_PLAYER_COUNT_WITH_GIANT_POINTS;
+  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
+  const isGiant =
+    isTallScreen || (!isShortScreen && playerCount <= MAX_PLAYER_COUNT_WITH_GIANT_POINTS);
   const pointsText = formatNumber(points);
 
   const title = (

@@ -15,6 +15,7 @@ import { useIsNarrowScreen } from '../../ui/useIsNarrowScreen';
 import { PhaseTrack } from './PhaseTrack';
 
 const MAX_TOTAL_WIDTH = 84;
+const MAX_FONT_SCALE = 1.5;
 
 interface PlayerPhaseCardProps extends RankedPlayer {
   completedCount: number;
@@ -40,7 +41,12 @@ export const PlayerPhaseCard = memo(function PlayerPhaseCard({
         {hasAvatar && <Avatar name={name} color={color} size={40} />}
         <Column fill>
           <Row>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
+            <Text
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.shrinkable}
+            >
               {name}
             </Text>
             {isDealer && (
@@ -49,12 +55,20 @@ export const PlayerPhaseCard = memo(function PlayerPhaseCard({
               </View>
             )}
           </Row>
-          <Text variant="caption" color="textMuted">
-            {`${phaseText} · `}
-            <Text variant="caption" weight="semibold">
+          {/* Two texts, so that the line breaks before the requirement and not inside it. */}
+          <View style={styles.phase}>
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {`${phaseText} ·`}
+            </Text>
+            <Text
+              variant="caption"
+              weight="semibold"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.shrinkable}
+            >
               {requirement}
             </Text>
-          </Text>
+          </View>
         </Column>
         <CountingNumber value={total} variant="title" fitWidth={MAX_TOTAL_WIDTH} />
       </Row>
@@ -65,7 +79,8 @@ export const PlayerPhaseCard = memo(function PlayerPhaseCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   heading: { gap: 10 },
-  name: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
+  phase: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3 },
   dealer: {
     paddingHorizontal: SPACING.sm - 2,
     borderRadius: RADII.full,
