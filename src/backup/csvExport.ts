@@ -4,7 +4,7 @@ import { getDefaultSetup } from '../scoring/gameSetup';
 import { createSuccess, type Result } from '../scoring/result';
 import { buildScorecard, type ScorecardRow } from '../scoring/scorecard';
 import { scoreGame } from '../scoring/scoreGame';
-import type { GameState, GameStatus } from '../scoring/types';
+import { STATUS_LABELS, type GameState } from '../scoring/types';
 import type { TaskContext } from './batches';
 import {
   createExportedFile,
@@ -23,12 +23,6 @@ const HISTORY_HEADER = [
   ...['Game number', 'Started', 'Game', 'Title', 'Course', 'Status'],
   ...['Player', 'Score', 'Rank'],
 ];
-
-const STATUS_LABELS: Record<GameStatus, string> = {
-  active: 'Unfinished',
-  finished: 'Finished',
-  abandoned: 'Abandoned',
-};
 
 /** Text that a spreadsheet would evaluate gets a leading apostrophe. Numbers stay bare. */
 function serializeRows(rows: CsvRow[]): string {

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { getOpenRound } from '../scoring/rounds';
 import type { GameState, Standing } from '../scoring/types';
 import type { NewGame } from '../store/gameTransitions';
 
@@ -16,6 +17,12 @@ export interface StandingText {
   detail?: string;
   /** Completes "Mia leads …". The default is "with {score}". */
   leadPhrase?: string;
+}
+
+export const TARGET_END_QUESTION = 'Target reached — end game?';
+
+export function describeOpenRound(state: GameState): string {
+  return `Round ${getOpenRound(state)}`;
 }
 
 /** What a game type supplies to the screens that all types share. */

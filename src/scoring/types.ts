@@ -12,6 +12,12 @@ export type GameType = (typeof GAME_TYPES)[number];
 export const GAME_STATUSES = ['active', 'finished', 'abandoned'] as const;
 export type GameStatus = (typeof GAME_STATUSES)[number];
 
+export const STATUS_LABELS: Record<GameStatus, string> = {
+  active: 'Unfinished',
+  finished: 'Finished',
+  abandoned: 'Abandoned',
+};
+
 export const WIN_MODES = ['high', 'low'] as const;
 export type WinMode = (typeof WIN_MODES)[number];
 

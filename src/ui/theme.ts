@@ -63,6 +63,10 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_SCREEN_WIDTH = 600;
 export const MOTION_DURATION_MS = 260;
 
+export function getSolidAccent(accent: AccentName): string {
+  return ACCENTS[accent].light;
+}
+
 const themes = new Map<string, Theme>();
 
 /** Returns the same object for the same arguments, so that styles can be cached per theme. */
@@ -73,7 +77,7 @@ export function getTheme(scheme: ColorScheme, accent: AccentName): Theme {
     colors: {
       ...PALETTES[scheme],
       accent: ACCENTS[accent][scheme],
-      accentSolid: ACCENTS[accent].light,
+      accentSolid: getSolidAccent(accent),
     },
   };
   themes.set(key, theme);

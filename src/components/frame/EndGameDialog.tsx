@@ -12,7 +12,7 @@ export function EndGameDialog({ onCancel }: { onCancel(): void }): ReactNode {
   const { games } = useStores();
   const { checkResult } = useFeedback();
   const finishGame = (): void => void checkResult(games.finishGame(state.game.id));
-  const abandon: DialogAction = {
+  const abandonAction: DialogAction = {
     label: 'Abandon',
     variant: 'plainDanger',
     onPress: () => checkResult(games.abandonGame(state.game.id)),
@@ -27,12 +27,12 @@ export function EndGameDialog({ onCancel }: { onCancel(): void }): ReactNode {
     if (!hasAnyScore(state)) {
       const message =
         'Nobody has scored yet. An abandoned game stays in History but isn’t counted.';
-      return { title: 'End game?', message, actions: [{ ...abandon, variant: 'danger' }] };
+      return { title: 'End game?', message, actions: [{ ...abandonAction, variant: 'danger' }] };
     }
     return {
       title: 'End game?',
       message: `${lead} Finish counts the result in everyone’s statistics. Abandon keeps it in History only.`,
-      actions: [{ label: 'Finish', onPress: finishGame }, abandon],
+      actions: [{ label: 'Finish', onPress: finishGame }, abandonAction],
     };
   }
 

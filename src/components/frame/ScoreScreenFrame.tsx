@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 
-import type { Game, RowChange } from '../../scoring/types';
+import { STATUS_LABELS, type Game, type RowChange } from '../../scoring/types';
 import { Banner } from '../../ui/Banner';
 import { formatDate } from '../../ui/format';
 import { Header } from '../../ui/Header';
@@ -21,8 +21,6 @@ import { useEndPrompt } from './useEndPrompt';
 import { useScoreAnnouncements } from './useScoreAnnouncements';
 import { useUndoActions } from './useUndoActions';
 
-const STATUS_LABELS = { active: 'Unfinished', finished: 'Finished', abandoned: 'Abandoned' };
-
 interface ScoreScreenFrameProps {
   subtitle: string;
   /** An icon button between Undo and the menu. */
@@ -33,8 +31,10 @@ interface ScoreScreenFrameProps {
   footer?: ReactNode;
   /** Defers the end prompt and its banner while the user is entering scores. */
   isEntryOpen?: boolean;
+  /** False for a screen whose own footer offers the end. */
+  hasEndPrompt?: boolean;
   isScrollable?: boolean;
-  keepsScreenAwake?: boolean;
+  isKeepAwakeEnabled?: boolean;
   /** Called after undo or redo, so that the screen can show the affected row. */
   onReverted?(changes: RowChange[]): void;
   children: ReactNode;
@@ -51,8 +51,9 @@ export function ScoreScreenFrame({
   setupItems = [],
   footer,
   isEntryOpen = false,
+  hasEndPrompt = true,
   isScrollable,
-  keepsScreenAwake = true,
+  isKeepAwakeEnabled = true,
   onReverted,
   children,
 }: ScoreScreenFrameProps): ReactNode {
@@ -60,9 +61,10 @@ export function ScoreScreenFrame({
   const [overlay, setOverlay] = useState<'menu' | 'endGame' | 'guest' | null>(null);
   const { undoEntry, redoEntry } = useUndoActions(onReverted);
   const { isDue, dismissPrompt } = useEndPrompt(isEntryOpen);
+  const isPromptDue = hasEndPrompt && isDue;
   const isJoined = state.game.sessionId !== null;
   const canEnd = !isReadOnly && !isJoined;
-  useKeepAwake(keepsScreenAwake && !isReadOnly);
+  useKeepAwake(isKeepAwakeEnabled && !isReadOnly);
   useScoreAnnouncements();
 
   function keepPlaying(): void {
@@ -89,7 +91,7 @@ export function ScoreScreenFrame({
         <IconButton label="Menu" icon={Ellipsis} onPress={() => setOverlay('menu')} />
       </Header>
       <SessionStrip gameId={state.game.id} isJoined={isJoined} />
-      {canEnd && result.isEndConditionMet && !isEntryOpen && (
+      {canEnd && hasEndPrompt && result.isEndConditionMet && !isEntryOpen && (
         <Banner
           icon={Flag}
           tone="accent"
@@ -117,7 +119,7 @@ export function ScoreScreenFrame({
         />
       )}
       {overlay === 'guest' && <GuestSheet onClose={() => setOverlay(null)} />}
-      {canEnd && (overlay === 'endGame' || isDue) && <EndGameDialog onCancel={keepPlaying} />}
+      {canEnd && (overlay === 'endGame' || isPromptDue) && <EndGameDialog onCancel={keepPlaying} />}
     </Screen>
   );
 }

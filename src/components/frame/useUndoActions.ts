@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import type { Result } from '../../scoring/result';
 import type { RowChange } from '../../scoring/types';
 import { useStores } from '../../store/StoresContext';
 import { useShowToast } from '../../ui/ToastProvider';
@@ -20,18 +21,19 @@ export function useUndoActions(onReverted?: (changes: RowChange[]) => void): {
   const canRedo = redoStack.length > 0;
   useEffect(() => (canRedo ? () => showToast(null) : undefined), [canRedo, showToast]);
 
-  function redoEntry(): void {
-    const result = games.redoMutation(gameId);
-    if (!checkResult(result)) return;
+  function reportRevert(result: Result<RowChange[]>): boolean {
+    if (!checkResult(result)) return false;
     playHaptic('entry');
     onReverted?.(result.value);
+    return true;
+  }
+
+  function redoEntry(): void {
+    reportRevert(games.redoMutation(gameId));
   }
 
   function undoEntry(): void {
-    const result = games.undoMutation(gameId);
-    if (!checkResult(result)) return;
-    playHaptic('entry');
-    onReverted?.(result.value);
+    if (!reportRevert(games.undoMutation(gameId))) return;
     showToast({ message: 'Entry undone', action: { label: 'Redo', onPress: redoEntry } });
   }
 

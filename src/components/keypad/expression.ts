@@ -1,3 +1,4 @@
+import { sumValues } from '../../scoring/numbers';
 import { formatNumber, MINUS_SIGN } from '../../ui/format';
 
 // An expression is the keypad's text: signed integer terms, such as "13+5-2" or "-4".
@@ -34,7 +35,7 @@ export function applyKey(expression: string, key: KeypadKey): string {
 /** Returns null if `expression` has no digit. A trailing operator is ignored. */
 export function evaluateExpression(expression: string): number | null {
   const terms = splitTerms(expression).filter((term) => /\d/.test(term));
-  return terms.length === 0 ? null : terms.reduce((sum, term) => sum + Number(term), 0);
+  return terms.length === 0 ? null : sumValues(terms.map(Number));
 }
 
 export function formatExpression(expression: string): string {

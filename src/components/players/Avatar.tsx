@@ -10,7 +10,7 @@ interface AvatarProps {
   size?: number;
 }
 
-/** Decorative: the name that it stands for is always beside it or in a label. */
+/** Decorative: the name that it represents is always beside it or in a label. */
 export function Avatar({ name, color, size = 36 }: AvatarProps): ReactNode {
   const [initial = ''] = name;
   const fontSize = Math.round(size * 0.46);

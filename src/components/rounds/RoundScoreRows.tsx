@@ -10,6 +10,7 @@ import { GOLD, RADII, SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
 import type { RankedPlayer } from '../standings/rankedPlayers';
+import type { RoundCell } from './RoundEntrySheet';
 
 export const ROUND_COLUMN_WIDTH = 36;
 export const NAME_ROW_HEIGHT = 48;
@@ -112,7 +113,7 @@ interface RoundRowProps extends RoundCells {
   winMode: WinMode | null;
   columnWidth: number;
   height: number;
-  onPressCell: ((cell: { round: number; seat: number }) => void) | null;
+  onPressCell: ((cell: RoundCell) => void) | null;
 }
 
 function findBestValue(cells: RoundCells['cells'], winMode: WinMode | null): number | null {
@@ -150,7 +151,7 @@ export const RoundRow = memo(function RoundRow(props: RoundRowProps): ReactNode 
         {round}
       </Text>
       {cells.map(({ value, note }, seat) => (
-        <RoundCell
+        <ScoreCell
           key={seat}
           round={round}
           seat={seat}
@@ -166,7 +167,7 @@ export const RoundRow = memo(function RoundRow(props: RoundRowProps): ReactNode 
   );
 }, areRowPropsEqual);
 
-interface RoundCellProps extends Pick<RoundRowProps, 'round' | 'onPressCell'> {
+interface ScoreCellProps extends Pick<RoundRowProps, 'round' | 'onPressCell'> {
   seat: number;
   name: string;
   value: number | null;
@@ -175,7 +176,7 @@ interface RoundCellProps extends Pick<RoundRowProps, 'round' | 'onPressCell'> {
   width: number;
 }
 
-const RoundCell = memo(function RoundCell(props: RoundCellProps): ReactNode {
+const ScoreCell = memo(function ScoreCell(props: ScoreCellProps): ReactNode {
   const { round, seat, name, value, note, isBest, width, onPressCell } = props;
   const styles = useStyles();
   const valueText = value === null ? NO_VALUE : formatNumber(value);

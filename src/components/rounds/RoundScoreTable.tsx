@@ -11,6 +11,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 import { useGame } from '../GameContext';
 import { sortBySeat } from '../standings/rankedPlayers';
+import type { RoundCell } from './RoundEntrySheet';
 import {
   NAME_ROW_HEIGHT,
   NameRow,
@@ -27,7 +28,7 @@ interface RoundScoreTableProps {
   dealerSeat?: number;
   /** Marks each round's best value, by the game's win mode. */
   isBestHighlighted?: boolean;
-  onPressCell(cell: { round: number; seat: number }): void;
+  onPressCell(cell: RoundCell): void;
 }
 
 /** Returns the stored rounds, newest first, after an empty one if a new round can be started. */

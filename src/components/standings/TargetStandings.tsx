@@ -13,7 +13,7 @@ import { Medal } from './Medal';
 import type { RankedPlayer } from './rankedPlayers';
 import { getStandingLabel } from './ScoreText';
 
-const MAX_SPACIOUS_ROW_COUNT = 5;
+const MAX_REGULAR_ROW_COUNT = 5;
 
 interface TargetStandingsProps {
   target: number;
@@ -27,7 +27,7 @@ export function TargetStandings({ target, zeroTotalNote }: TargetStandingsProps)
   // Deferred, so that the control that made an entry responds before the standings render.
   const rankedPlayers = useDeferredValue(useGame().rankedPlayers);
   const scrollView = useRef<ScrollView>(null);
-  const isDense = rankedPlayers.length > MAX_SPACIOUS_ROW_COUNT;
+  const isDense = rankedPlayers.length > MAX_REGULAR_ROW_COUNT;
   return (
     <View style={styles.card}>
       <ScrollView

@@ -46,7 +46,7 @@ export function getLeaders<Player extends { rank: number | null }>(players: Play
   return players.filter(({ rank }) => rank === 1);
 }
 
-function formatNames(names: string[]): string {
+export function formatNames(names: string[]): string {
   return names.length > 3 ? `${names.length} players` : formatList(names);
 }
 

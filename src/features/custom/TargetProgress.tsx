@@ -14,17 +14,17 @@ interface TargetProgressProps {
 
 /** Follows the highest total, which ends the game in both win modes. */
 export function TargetProgress({ players, target }: TargetProgressProps): ReactNode {
-  const closest = players.reduce((highest, player) =>
+  const highestPlayer = players.reduce((highest, player) =>
     player.total > highest.total ? player : highest,
   );
-  const distance = target - closest.total;
+  const distance = target - highestPlayer.total;
   return (
     <Column gap="sm">
       <Row gap="xs">
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.target}>
           {`Ends at ${formatNumber(target)}`}
         </Text>
-        {closest.rank !== null && (
+        {highestPlayer.rank !== null && (
           <>
             <Text
               variant="caption"
@@ -33,7 +33,7 @@ export function TargetProgress({ players, target }: TargetProgressProps): ReactN
               maxFontSizeMultiplier={1.3}
               style={styles.name}
             >
-              {closest.name}
+              {highestPlayer.name}
             </Text>
             <Text
               variant="caption"
@@ -46,7 +46,7 @@ export function TargetProgress({ players, target }: TargetProgressProps): ReactN
           </>
         )}
       </Row>
-      <ProgressBar label="Progress to the target" fraction={closest.total / target} />
+      <ProgressBar label="Progress to the target" fraction={highestPlayer.total / target} />
     </Column>
   );
 }

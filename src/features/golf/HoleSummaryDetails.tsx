@@ -64,12 +64,12 @@ export function HoleSummaryDetails({ summary }: { summary: HoleSummary }): React
           )}
         </Column>
         <Row style={styles.figures}>
-          <Figure label="Putts per hole" {...describePutts(summary)} />
-          <Figure label="Greens" {...describeRate(greens, 'Record putts')} />
+          <GolfFigure label="Putts per hole" {...describePutts(summary)} />
+          <GolfFigure label="Greens" {...describeRate(greens, 'Record putts')} />
         </Row>
         <Row style={styles.figures}>
-          <Figure label="Fairways" {...describeRate(fairways, 'Record Left, Hit or Right')} />
-          <Figure label="Scrambling" {...describeRate(scrambling, scramblingHint)} />
+          <GolfFigure label="Fairways" {...describeRate(fairways, 'Record Left, Hit or Right')} />
+          <GolfFigure label="Scrambling" {...describeRate(scrambling, scramblingHint)} />
         </Row>
         {fairways && (
           <Column gap="sm">
@@ -81,7 +81,7 @@ export function HoleSummaryDetails({ summary }: { summary: HoleSummary }): React
           <SectionLabel>Average strokes</SectionLabel>
           <Row style={styles.figures}>
             {describeParAverages(summary).map((figure) => (
-              <Figure key={figure.label} {...figure} />
+              <GolfFigure key={figure.label} {...figure} />
             ))}
           </Row>
         </Column>
@@ -90,7 +90,7 @@ export function HoleSummaryDetails({ summary }: { summary: HoleSummary }): React
   );
 }
 
-function Figure({ label, value, detail }: FigureProps): ReactNode {
+function GolfFigure({ label, value, detail }: FigureProps): ReactNode {
   return (
     <Column fill accessible role="img" aria-label={`${label}, ${value ?? 'no data'}, ${detail}`}>
       <Text variant="heading" color={value === null ? 'textMuted' : 'text'}>

@@ -17,14 +17,14 @@ import { Field, FIELD_LABEL_WIDTH } from './Field';
 import { GolferName, type GolferProps } from './GolferName';
 import { GreenControl } from './GreenControl';
 import { SwipeArea } from './holeSwipe';
-import type { ScoreFields, Selection } from './useHoleEditor';
+import type { ScoreFields, HoleSelection } from './useHoleEditor';
 
 const BORDER_WIDTH = 2;
 const MAX_FONT_SCALE_FOR_INLINE_LABELS = 1.1;
 
 /** The controls for the selected golfer. Its height does not depend on the score or the par. */
 export const GolferCard = memo(function GolferCard(
-  props: GolferProps & { selection: Selection },
+  props: GolferProps & { selection: HoleSelection },
 ): ReactNode {
   const { seat, name, color, roundScore, par, selection, onChangeScore } = props;
   const { strokes, putts, fairway, girOverride } = props;

@@ -11,12 +11,12 @@ import { GolferCard } from './GolferCard';
 import { GolferRow } from './GolferRow';
 import type { GolferProps } from './GolferName';
 import { SlidingView, SwipeArea } from './holeSwipe';
-import type { ScoreFields, Selection } from './useHoleEditor';
+import type { ScoreFields, HoleSelection } from './useHoleEditor';
 
 const MIN_VISIBLE_ROW_HEIGHT = 20;
 
 interface GolferListProps {
-  selection: Selection;
+  selection: HoleSelection;
   /** Scrolls above the first golfer. */
   header: ReactNode;
   /** Scrolls below the last golfer. */

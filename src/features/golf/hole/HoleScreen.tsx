@@ -51,9 +51,9 @@ export function HoleScreen(): ReactNode {
       subtitle={isHeroPinned ? describeHoles(game) : `Hole ${hole}`}
       headerAction={<IconButton label="Scorecard" icon={Table2} onPress={openGrid} />}
       isScrollable={false}
-      keepsScreenAwake={false}
+      isKeepAwakeEnabled={false}
       // Putts and the fairway follow the last strokes, so the footer offers the end instead.
-      isEntryOpen
+      hasEndPrompt={false}
       onReverted={selectChangedRow}
       footer={
         <HoleFooter

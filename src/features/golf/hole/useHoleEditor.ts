@@ -15,14 +15,14 @@ const DRAFT_SCHEMA = object({ hole: number().required() });
 export type ScoreFields = Partial<Omit<GolfScore, 'seat' | 'hole'>>;
 
 /** Only this phone's user changes it, so a synced entry never moves a control. */
-export interface Selection {
+export interface HoleSelection {
   hole: number;
   seat: number;
 }
 
 interface HoleEditor {
   /** A new object asks the dials to scroll to their initial positions. */
-  selection: Selection;
+  selection: HoleSelection;
   /** `seat` defaults to a golfer without strokes. A hole outside the round is ignored. */
   selectHole(hole: number, seat?: number): void;
   selectChangedRow(changes: RowChange[]): void;
@@ -30,7 +30,7 @@ interface HoleEditor {
   updateScore(seat: number, fields: ScoreFields): void;
 }
 
-function createSelection(state: GameState, hole: number, seat?: number): Selection {
+function createSelection(state: GameState, hole: number, seat?: number): HoleSelection {
   return { hole, seat: seat ?? pickInitialSeat(state, getUnplayedSeats(state, hole)) };
 }
 
