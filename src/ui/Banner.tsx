@@ -23,6 +23,7 @@ export function Banner({ icon, message, tone = 'neutral', action }: BannerProps)
       <Icon icon={icon} color={color} size={18} />
       <Text
         variant="caption"
+        maxFontSizeMultiplier={1.4}
         weight="semibold"
         color={color}
         aria-live="polite"

@@ -8,6 +8,9 @@ import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII, SPACING } from './theme';
 import { createThemedStyles } from './ThemeProvider';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** Above this font scale, the label needs the icons' width. */
+const MAX_FONT_SCALE_WITH_ICONS = 1.3;
+
 const CONTENT_COLORS = {
   primary: 'onAccent',
   secondary: 'text',
@@ -48,25 +51,27 @@ export function Button({
   const color = CONTENT_COLORS[appearance];
   const isSmall = size === 'small';
   const iconSize = isSmall ? 18 : 20;
+  const fontScale = PixelRatio.getFontScale();
+  const hasIcons = fontScale <= MAX_FONT_SCALE_WITH_ICONS;
   return (
     <Touchable
       {...props}
       label={accessibleLabel ?? label}
       style={[styles.base, styles[size], styles[appearance], flex !== undefined && { flex }]}
     >
-      {icon && <Icon icon={icon} color={color} size={iconSize} />}
+      {hasIcons && icon && <Icon icon={icon} color={color} size={iconSize} />}
       <Text
         variant={isSmall ? 'body' : 'label'}
         weight="semibold"
         color={color}
         align="center"
-        numberOfLines={PixelRatio.getFontScale() > 1 ? 2 : 1}
+        numberOfLines={fontScale > 1 ? 2 : 1}
         maxFontSizeMultiplier={1.5}
         style={styles.label}
       >
         {label}
       </Text>
-      {trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}
+      {hasIcons && trailingIcon && <Icon icon={trailingIcon} color={color} size={iconSize} />}
     </Touchable>
   );
 }

@@ -77,7 +77,7 @@ export function CustomScoreScreen(): ReactNode {
       </Card>
       <RoundScoreTable dealerSeat={dealer?.seat} isBestHighlighted onPressCell={setEntryCell} />
       {!isReadOnly && state.roundEntries.length === 0 && (
-        <Text color="textMuted" align="center">
+        <Text color="textMuted" align="center" maxFontSizeMultiplier={1.3}>
           Add a round after each hand. Tap any score later to change it.
         </Text>
       )}

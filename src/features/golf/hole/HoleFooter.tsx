@@ -38,7 +38,7 @@ export function HoleFooter(props: HoleFooterProps): ReactNode {
         onPress={() => onSelectHole(hole - 1)}
       />
       {hasNextButton && isLastHole && canFinish && (
-        <Button label="Finish" variant="secondary" flex={2} onPress={onFinish} />
+        <Button label="Finish" variant="secondary" onPress={onFinish} />
       )}
       {hasNextButton && (
         <Button
