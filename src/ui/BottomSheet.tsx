@@ -102,7 +102,7 @@ function SheetPanel({ title, onClose }: Pick<BottomSheetProps, 'title' | 'onClos
           <View style={styles.handle} />
           <Row gap="xs">
             <Column fill>
-              <Text variant="heading" role="heading" numberOfLines={2}>
+              <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.15}>
                 {title}
               </Text>
               <Subtitle />

@@ -66,7 +66,7 @@ export function Button({
         color={color}
         align="center"
         numberOfLines={fontScale > 1 ? 2 : 1}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         style={styles.label}
       >
         {label}

@@ -48,7 +48,7 @@ export function ListRow({
         )}
       </Column>
       {value !== undefined && (
-        <Text variant="label" color="accent">
+        <Text variant="label" color="accent" maxFontSizeMultiplier={1.2}>
           {value}
         </Text>
       )}

@@ -71,7 +71,7 @@ function ToastView({ toast, onHide }: { toast: Toast; onHide(): void }): ReactNo
         style={[styles.toast, action ? styles.withAction : styles.inert]}
       >
         {isError && <Icon icon={CircleAlert} color="danger" />}
-        <Text role="alert" weight="semibold" style={styles.message}>
+        <Text role="alert" weight="semibold" style={styles.message} maxFontSizeMultiplier={1.4}>
           {message}
         </Text>
         {action && (
