@@ -23,7 +23,7 @@ import { TurnButtons } from './TurnButtons';
 import { TurnCard } from './TurnCard';
 import { TurnEditSheet } from './TurnEditSheet';
 import { TurnNotice } from './TurnNotice';
-import { describeChips, describeLastTurn, describeOutlook } from './turnTexts';
+import { describeChips, describeLastTurn, describeProjection } from './turnTexts';
 import { useCurrentTurn } from './useCurrentTurn';
 
 export function FarkleScoreScreen(): ReactNode {
@@ -79,7 +79,7 @@ export function FarkleScoreScreen(): ReactNode {
             color={player.color}
             points={points}
             caption={chips.length > 1 ? describeChips(chips) : describeLastTurn(state, progress)}
-            outlook={describeOutlook(state, progress, points)}
+            projection={describeProjection(state, progress, points)}
             playerCount={state.players.length}
           />
           <ChipPad

@@ -17,14 +17,14 @@ interface TurnCardProps {
   points: number;
   /** The chips of this turn, or the outcome of the previous one. */
   caption: string;
-  outlook: string;
+  projection: string;
   /** More players leave the card less height. */
   playerCount: number;
 }
 
 /** On a short screen the points are beside the name, which leaves more height to the standings. */
 export function TurnCard(props: TurnCardProps): ReactNode {
-  const { name, color, points, caption, outlook, playerCount } = props;
+  const { name, color, points, caption, projection, playerCount } = props;
   const innerWidth = useContentWidth() - 2 * SPACING.lg;
   const isShortScreen = useIsShortScreen();
   const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT;
@@ -63,10 +63,12 @@ export function TurnCard(props: TurnCardProps): ReactNode {
       {caption}
     </Text>
   );
-  const outlookPill = (
-    <View style={[styles.outlook, isShortScreen ? styles.shortOutlook : styles.tallOutlook]}>
+  const projectionPill = (
+    <View
+      style={[styles.projection, isShortScreen ? styles.shortProjection : styles.tallProjection]}
+    >
       <Text variant="caption" weight="semibold" color="ink" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {outlook}
+        {projection}
       </Text>
     </View>
   );
@@ -76,7 +78,7 @@ export function TurnCard(props: TurnCardProps): ReactNode {
       accessible
       role="img"
       aria-live="polite"
-      aria-label={`${name}’s turn, ${pointsText}, ${caption}, ${outlook}`}
+      aria-label={`${name}’s turn, ${pointsText}, ${caption}, ${projection}`}
       style={[styles.card, !isShortScreen && styles.tallCard, { backgroundColor: color }]}
     >
       {isShortScreen ? (
@@ -84,7 +86,7 @@ export function TurnCard(props: TurnCardProps): ReactNode {
           <Row>
             <Column fill>
               {title}
-              {outlookPill}
+              {projectionPill}
             </Column>
             {pointsNumber}
           </Row>
@@ -95,7 +97,7 @@ export function TurnCard(props: TurnCardProps): ReactNode {
           {title}
           {pointsNumber}
           {captionText}
-          {outlookPill}
+          {projectionPill}
         </>
       )}
     </View>
@@ -112,9 +114,9 @@ const styles = StyleSheet.create({
   },
   tallCard: { alignItems: 'center', paddingVertical: SPACING.md, borderRadius: RADII.sheet },
   text: { maxWidth: '100%' },
-  outlook: { borderRadius: RADII.full, backgroundColor: 'rgba(255, 255, 255, 0.45)' },
-  tallOutlook: { marginTop: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: 4 },
-  shortOutlook: {
+  projection: { borderRadius: RADII.full, backgroundColor: 'rgba(255, 255, 255, 0.45)' },
+  tallProjection: { marginTop: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: 4 },
+  shortProjection: {
     alignSelf: 'flex-start',
     marginVertical: 2,
     paddingHorizontal: SPACING.sm,

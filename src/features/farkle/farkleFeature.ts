@@ -1,4 +1,4 @@
-import type { GameFeature } from '../../components/gameFeature';
+import { TARGET_END_QUESTION, type GameFeature } from '../../components/gameFeature';
 import { getFarkleProgress } from '../../scoring/games/farkle/turns';
 import type { GameState } from '../../scoring/types';
 import { FarkleAnalysis } from './FarkleAnalysis';
@@ -14,6 +14,6 @@ export const farkleFeature: GameFeature = {
   ScoreScreen: FarkleScoreScreen,
   SetupFields: FarkleSetupFields,
   Analysis: FarkleAnalysis,
-  endQuestion: 'Target reached — end game?',
+  endQuestion: TARGET_END_QUESTION,
   describeProgress,
 };

@@ -1,6 +1,6 @@
 import { createGameState, createRoundEntries } from '../../../dev/samples/createGameState';
 import { getFarkleProgress } from '../../scoring/games/farkle/turns';
-import { describeChips, describeOutlook } from './turnTexts';
+import { describeChips, describeProjection } from './turnTexts';
 
 it.each([
   { rounds: [], points: 0, expected: '500 to get on' },
@@ -13,7 +13,7 @@ it.each([
   { rounds: [[9000, 10_000]], points: 1050, expected: 'Bank to lead' },
 ])('describes $points points after $rounds as "$expected"', ({ rounds, points, expected }) => {
   const state = createGameState({ type: 'farkle', roundEntries: createRoundEntries(rounds) });
-  expect(describeOutlook(state, getFarkleProgress(state), points)).toBe(expected);
+  expect(describeProjection(state, getFarkleProgress(state), points)).toBe(expected);
 });
 
 it('omits the earliest chips of a long turn', () => {

@@ -22,7 +22,7 @@ export function describeLastTurn(state: GameState, { turns }: FarkleProgress): s
 }
 
 /** Returns what banking `points` would achieve for the current player. */
-export function describeOutlook(
+export function describeProjection(
   state: GameState,
   { nextSeat, totals, hasMetEntryThreshold, finalRound }: FarkleProgress,
   points: number,

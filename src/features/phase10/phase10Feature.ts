@@ -1,6 +1,10 @@
-import type { GameFeature, StandingText } from '../../components/gameFeature';
+import {
+  describeOpenRound,
+  type GameFeature,
+  type StandingText,
+} from '../../components/gameFeature';
 import { getCompletedPhaseCount, PHASE_COUNT } from '../../scoring/games/phase10/phases';
-import { getLastRound, getOpenRound } from '../../scoring/rounds';
+import { getLastRound } from '../../scoring/rounds';
 import { scoreGame } from '../../scoring/scoreGame';
 import { sortByRank } from '../../scoring/standings';
 import type { GameState, Standing } from '../../scoring/types';
@@ -38,7 +42,7 @@ export const phase10Feature: GameFeature = {
   ScoreScreen: Phase10ScoreScreen,
   Analysis: Phase10Analysis,
   endQuestion: 'Phase 10 completed — end game?',
-  describeProgress: (state) => `Round ${getOpenRound(state)}`,
+  describeProgress: describeOpenRound,
   describeStanding,
   describeWin,
 };

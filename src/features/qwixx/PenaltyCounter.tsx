@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 
-import { CounterCard } from '../../components/sheets/CounterCard';
+import { CounterCard } from '../../components/scoreSheets/CounterCard';
 import { MAX_QWIXX_PENALTY_COUNT, QWIXX_PENALTY_POINTS } from '../../scoring/games/qwixx/rows';
 import { createRange } from '../../scoring/numbers';
 import { formatNumber } from '../../ui/format';

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { useGame } from '../../components/GameContext';
-import { PointsBreakdownCard, type PointsPart } from '../../components/sheets/PointsBreakdownCard';
+import {
+  PointsBreakdownCard,
+  type PointsPart,
+} from '../../components/scoreSheets/PointsBreakdownCard';
 import { QWIXX_ROWS } from '../../scoring/games/qwixx/rows';
 import { getQwixxSheet } from '../../scoring/games/qwixx/sheet';
 import { useTheme } from '../../ui/ThemeProvider';

@@ -1,6 +1,9 @@
-import type { GameFeature } from '../../components/gameFeature';
+import {
+  describeOpenRound,
+  TARGET_END_QUESTION,
+  type GameFeature,
+} from '../../components/gameFeature';
 import { RunningTotalsCard } from '../../components/rounds/RunningTotalsChart';
-import { getOpenRound } from '../../scoring/rounds';
 import { UnoScoreScreen } from './UnoScoreScreen';
 import { UnoSetupFields } from './UnoSetupFields';
 
@@ -8,6 +11,6 @@ export const unoFeature: GameFeature = {
   ScoreScreen: UnoScoreScreen,
   SetupFields: UnoSetupFields,
   Analysis: RunningTotalsCard,
-  endQuestion: 'Target reached — end game?',
-  describeProgress: (state) => `Round ${getOpenRound(state)}`,
+  endQuestion: TARGET_END_QUESTION,
+  describeProgress: describeOpenRound,
 };

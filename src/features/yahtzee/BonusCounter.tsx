@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CounterCard } from '../../components/sheets/CounterCard';
+import { CounterCard } from '../../components/scoreSheets/CounterCard';
 import {
   MAX_YAHTZEE_BONUS_COUNT,
   YAHTZEE_BONUS_POINTS,

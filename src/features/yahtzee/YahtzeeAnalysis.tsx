@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 
 import { useGame } from '../../components/GameContext';
 import { ScorecardTable } from '../../components/ScorecardTable';
-import { PointsBreakdownCard, type PointsPart } from '../../components/sheets/PointsBreakdownCard';
+import {
+  PointsBreakdownCard,
+  type PointsPart,
+} from '../../components/scoreSheets/PointsBreakdownCard';
 import { getYahtzeeSheet } from '../../scoring/games/yahtzee/sheet';
 import { useContentWidth } from '../../ui/layout';
 import { GOLD } from '../../ui/theme';

@@ -5,8 +5,8 @@ import useLatestCallback from 'use-latest-callback';
 
 import { ScoreScreenFrame } from '../../components/frame/ScoreScreenFrame';
 import { useCommitChanges, useGame } from '../../components/GameContext';
-import { PlayerSheetLayout } from '../../components/sheets/PlayerSheetLayout';
-import { useSelectedSeat } from '../../components/sheets/useSelectedSeat';
+import { PlayerSheetLayout } from '../../components/scoreSheets/PlayerSheetLayout';
+import { useSelectedSeat } from '../../components/scoreSheets/useSelectedSeat';
 import {
   createYahtzeeBonusChanges,
   createYahtzeeBoxChanges,

@@ -8,11 +8,11 @@ import { useGameDraft } from '../../../components/useGameDraft';
 import { getHoleNumbers } from '../../../scoring/games/golf/course';
 import { getStartedHoles, getUnplayedSeats } from '../../../scoring/games/golf/progress';
 import { createGolfScoreChanges, createParChanges } from '../../../scoring/games/golf/round';
-import type { GameState, GolfScore, RowChange } from '../../../scoring/types';
+import type { GameState, RowChange } from '../../../scoring/types';
 
 const DRAFT_SCHEMA = object({ hole: number().required() });
 
-export type ScoreFields = Partial<Omit<GolfScore, 'seat' | 'hole'>>;
+export type ScoreFields = Parameters<typeof createGolfScoreChanges>[3];
 
 /** Only this phone's user changes it, so a synced entry never moves a control. */
 export interface HoleSelection {
