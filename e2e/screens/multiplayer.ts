@@ -15,13 +15,26 @@ import {
   type TransportLabel,
 } from '../support/multiplayer';
 import type { ScreenState } from '../support/screenStates';
+import { scrollToTop } from '../support/scroll';
 
 const LONG_NAME = 'Maximiliana Wolkenstein';
+const GUEST_NAMES = ['Ada', 'Ben', 'Cleo', 'Dev', 'Eli', 'Fay', 'Gus'];
 const UNUSED_JOIN_CODE = '04BJNG';
 
 async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await page.bringToFront();
   await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Drops new timers of 2 s or more, so that a pending state lasts for every screenshot. */
+function disableTimeouts(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const scheduleTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs = 0) =>
+        delayMs >= 2000 ? 0 : scheduleTimer(callback, delayMs),
+    });
+  });
 }
 
 /** `open` starts on the score screen of the sample's custom game. */
@@ -113,6 +126,14 @@ export const screenStates: ScreenState[] = [
     await requestJoin(await openPeer(host, { device: 'second' }), LONG_NAME, joinCode);
     await waitForText(host, 'wants to join');
   }),
+  createHostState('session full', async (host) => {
+    const joinCode = await startHosting(host);
+    for (const name of GUEST_NAMES) {
+      await joinHost(await openPeer(host, { device: name }), host, name, joinCode);
+    }
+    await waitForText(host, 'Guests · full');
+    await scrollToTop(host.getByText('Guests · full'));
+  }),
   createHostState('request above a sheet', async (host) => {
     const joinCode = await startHosting(host);
     await tapInTab(host, 'Back to scores', 'Add round');
@@ -145,7 +166,15 @@ export const screenStates: ScreenState[] = [
   createCodeFailureState('wrong code', '04BJNH', 'No game found with that code'),
   createCodeFailureState('no Wi-Fi', UNUSED_JOIN_CODE, 'No Wi-Fi', 'off'),
   createCodeFailureState('network denied', UNUSED_JOIN_CODE, 'Can’t reach the host', 'denied'),
-  createScanState('searching', 'Looking for games…'),
+  {
+    name: 'join, searching',
+    async open(page) {
+      await disableTimeouts(page);
+      await tapInTab(page, 'Join');
+      await selectTransport(page, 'Bluetooth');
+      await waitForText(page, 'Looking for games…');
+    },
+  },
   createScanState('no hosts', 'No hosts nearby'),
   createScanState('Bluetooth off', 'Bluetooth is off', 'off'),
   createScanState('Bluetooth denied', 'Bluetooth isn’t allowed', 'denied'),
@@ -156,6 +185,15 @@ export const screenStates: ScreenState[] = [
       await tapInTab(guest, 'Join');
       await selectTransport(guest, 'Bluetooth');
       await waitForText(guest, 'Nearby games');
+    },
+  },
+  {
+    name: 'join, connecting',
+    async open(guest) {
+      await setConditions(guest, { isInRange: false });
+      await disableTimeouts(guest);
+      await requestJoin(guest, 'Elena', UNUSED_JOIN_CODE);
+      await waitForText(guest, 'Connecting…');
     },
   },
   {

@@ -54,6 +54,17 @@ function Box({ transform, color, isMarked }: PieceProps & { isMarked?: boolean }
   );
 }
 
+const GREEN_COLOR = '#3DB57C';
+
+const FLAG_AND_BALL = (
+  <>
+    <Ellipse cx={48} cy={66} rx={11} ry={4} fill={INK} />
+    <Path d="M48 4L82 17L48 30Z" fill={GOLD} />
+    <Path d="M48 4V65" stroke={WHITE} strokeWidth={4} strokeLinecap="round" />
+    <Circle cx={74} cy={65} r={5.5} fill={WHITE} />
+  </>
+);
+
 const DRAWINGS: Record<GameType, ReactNode> = {
   custom: (
     <G strokeWidth={5.5} strokeLinecap="round">
@@ -63,11 +74,8 @@ const DRAWINGS: Record<GameType, ReactNode> = {
   ),
   golf: (
     <>
-      <Ellipse cx={56} cy={66} rx={42} ry={13} fill="#3DB57C" />
-      <Ellipse cx={48} cy={66} rx={11} ry={4} fill={INK} />
-      <Path d="M48 4L82 17L48 30Z" fill={GOLD} />
-      <Path d="M48 4V65" stroke={WHITE} strokeWidth={4} strokeLinecap="round" />
-      <Circle cx={74} cy={65} r={5.5} fill={WHITE} />
+      <Ellipse cx={56} cy={66} rx={42} ry={13} fill={GREEN_COLOR} />
+      {FLAG_AND_BALL}
     </>
   ),
   yahtzee: (
@@ -109,6 +117,18 @@ export function GameArt({ gameType, width }: { gameType: GameType; width: number
     <View aria-hidden>
       <Svg width={width} height={width * 0.8} viewBox="0 0 100 80">
         {DRAWINGS[gameType]}
+      </Svg>
+    </View>
+  );
+}
+
+/** The golf art for a bottom right corner: the green extends past those two edges. */
+export function GolfCornerArt({ width }: { width: number }): ReactNode {
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={width} viewBox="12 0 82 82">
+        <Ellipse cx={68} cy={78} rx={54} ry={27} fill={GREEN_COLOR} />
+        {FLAG_AND_BALL}
       </Svg>
     </View>
   );

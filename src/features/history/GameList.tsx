@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
   HISTORY_PAGE_SIZE,
@@ -25,6 +26,8 @@ interface GameListProps {
 
 export function GameList({ filter, onDelete }: GameListProps): ReactNode {
   const now = useServices().clock.getTime();
+  // Cancels the screen's bottom padding, so that rows scroll to the edge of the display.
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   const [limit, setLimit] = useState(HISTORY_PAGE_SIZE);
   const listings = useQuery((database) => selectHistory(database, filter, limit));
 
@@ -55,7 +58,8 @@ export function GameList({ filter, onDelete }: GameListProps): ReactNode {
     <FlatList
       aria-label="Games"
       data={listings}
-      contentContainerStyle={styles.list}
+      style={{ marginBottom: -bottomInset }}
+      contentContainerStyle={[styles.list, { paddingBottom: bottomInset }]}
       initialNumToRender={8}
       windowSize={7}
       keyboardDismissMode="on-drag"

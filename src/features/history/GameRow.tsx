@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 
 import { GameBadge } from '../../components/art/GameArt';
@@ -10,9 +11,12 @@ import type { GamePlayer } from '../../scoring/types';
 import { useStores } from '../../store/StoresContext';
 import { useQuery } from '../../store/useQuery';
 import { formatList, formatNumber } from '../../ui/format';
-import { Column } from '../../ui/layout';
+import { Icon } from '../../ui/Icon';
+import { Column, Row } from '../../ui/layout';
 import { ListCard } from '../../ui/ListCard';
 import { Text } from '../../ui/Text';
+import { RADII, SPACING } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/ThemeProvider';
 import { describeActiveGame } from '../game/describeActiveGame';
 
 const MAX_NAMED_WINNER_COUNT = 2;
@@ -39,17 +43,19 @@ interface GameRowProps {
 /** Leads with the game's result, and opens the game read-only. */
 export function GameRow({ listing, action }: GameRowProps): ReactNode {
   const { id: gameId, type, title, status } = listing;
+  const styles = useStyles();
   const navigation = useNavigation();
   const { games } = useStores();
-  const { players, headline, detail } = useQuery((database) => {
+  const { players, headline, progress } = useQuery((database) => {
     const seats = selectGamePlayers(database, gameId);
     if (status === 'active') {
-      const { progress, lead } = describeActiveGame(games.getGame(gameId));
-      return { players: seats, headline: lead, detail: `${title} · Unfinished · ${progress}` };
+      const summary = describeActiveGame(games.getGame(gameId));
+      return { players: seats, headline: summary.lead, progress: summary.progress };
     }
     const result = status === 'finished' ? describeResult(seats) : 'Abandoned';
-    return { players: seats, headline: result, detail: title };
+    return { players: seats, headline: result, progress: null };
   });
+  const detail = progress === null ? title : `${title} · Unfinished · ${progress}`;
   return (
     <ListCard
       label={`${headline}, ${detail}`}
@@ -59,13 +65,43 @@ export function GameRow({ listing, action }: GameRowProps): ReactNode {
       <GameBadge gameType={type} size={48} />
       <Column fill gap="xs">
         <Column>
-          <Text weight="bold">{headline}</Text>
-          <Text variant="caption" color="textMuted">
-            {detail}
+          <Text weight="bold" maxFontSizeMultiplier={1.5}>
+            {headline}
+          </Text>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.6}>
+            {title}
           </Text>
         </Column>
-        <AvatarStack players={players} />
+        <Row style={styles.footer}>
+          <AvatarStack players={players} />
+          {progress !== null && (
+            <Row gap="xs" style={styles.progress}>
+              <Icon icon={Play} color="accent" size={13} />
+              <Text
+                variant="caption"
+                weight="semibold"
+                color="accent"
+                maxFontSizeMultiplier={1.4}
+                style={styles.progressText}
+              >
+                {progress}
+              </Text>
+            </Row>
+          )}
+        </Row>
       </Column>
     </ListCard>
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  footer: { flexWrap: 'wrap', rowGap: SPACING.xs },
+  progress: {
+    flexShrink: 1,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 3,
+    borderRadius: RADII.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  progressText: { flexShrink: 1 },
+}));

@@ -42,7 +42,7 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
         <EmptyState
           icon={History}
           title="No games yet"
-          message="Every game you play is kept here, finished or not."
+          message="Every game you play is kept here, even the ones you don’t finish."
         />
       </Screen>
     );
@@ -55,7 +55,7 @@ export function HistoryScreen({ navigation, route }: ScreenProps<'History'>): Re
         label="Search"
         isLabelHidden
         icon={Search}
-        placeholder="Search titles and players"
+        placeholder="Title or player"
         value={filter.searchText}
         returnKeyType="search"
         clearButtonMode="while-editing"

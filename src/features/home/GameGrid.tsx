@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { GameArt } from '../../components/art/GameArt';
+import { GameArt, GolfCornerArt } from '../../components/art/GameArt';
 import { GAME_CATALOG } from '../../components/gameCatalog';
 import type { GameType } from '../../scoring/types';
 import { CARD_PADDING, Row, useContentWidth } from '../../ui/layout';
@@ -15,6 +15,14 @@ const TILE_ROWS: GameType[][] = [
   ['farkle', 'phase10'],
   ['uno', 'qwixx'],
 ];
+
+const MIN_LARGE_LAYOUT_SIZE = { width: 560, height: 1000 };
+
+/** In a narrower grid, measured at font scale 1, the golf tagline would overlap the green. */
+const MIN_WIDTH_FOR_CORNER_ART = 350;
+
+/** The longest name extends below its art, which must end above it. */
+const ART_SCALES: Partial<Record<GameType, number>> = { phase10: 0.84 };
 
 interface GameGridProps {
   onSelect(gameType: GameType): void;
@@ -37,7 +45,13 @@ export function GameGrid({ onSelect }: GameGridProps): ReactNode {
 function GameTile({ gameType, onSelect }: GameGridProps & { gameType: GameType }): ReactNode {
   const { name, tagline, accent } = GAME_CATALOG[gameType];
   const backgroundColor = getTheme('light', accent).colors.accentSolid;
-  const artWidth = Math.min(120, useContentWidth() * 0.22);
+  const { width, height, fontScale } = useWindowDimensions();
+  const isLarge = width >= MIN_LARGE_LAYOUT_SIZE.width && height >= MIN_LARGE_LAYOUT_SIZE.height;
+  const contentWidth = useContentWidth();
+  const artWidth = isLarge
+    ? contentWidth * 0.27
+    : Math.min(84, contentWidth * 0.22) * (ART_SCALES[gameType] ?? 1);
+  const hasCornerArt = gameType === 'golf' && contentWidth / fontScale >= MIN_WIDTH_FOR_CORNER_ART;
   const isWide = gameType === 'custom';
   return (
     <Touchable
@@ -45,14 +59,20 @@ function GameTile({ gameType, onSelect }: GameGridProps & { gameType: GameType }
       onPress={() => onSelect(gameType)}
       style={[styles.tile, isWide ? styles.wideTile : styles.pairTile, { backgroundColor }]}
     >
-      <View style={!isWide && styles.cornerArt}>
-        <GameArt gameType={gameType} width={artWidth} />
-      </View>
+      {hasCornerArt ? (
+        <View style={styles.bottomArt}>
+          <GolfCornerArt width={artWidth} />
+        </View>
+      ) : (
+        <View style={!isWide && styles.topArt}>
+          <GameArt gameType={gameType} width={artWidth} />
+        </View>
+      )}
       <View style={isWide && styles.wideText}>
-        <Text variant="heading" color="white" maxFontSizeMultiplier={1.25}>
+        <Text variant={isLarge ? 'title' : 'heading'} color="white" maxFontSizeMultiplier={1.25}>
           {name}
         </Text>
-        <Text variant="caption" color="white" maxFontSizeMultiplier={1.4}>
+        <Text variant={isLarge ? 'body' : 'caption'} color="white" maxFontSizeMultiplier={1.4}>
           {tagline}
         </Text>
       </View>
@@ -64,9 +84,10 @@ const styles = StyleSheet.create({
   grid: { flexGrow: 1, gap: SPACING.sm },
   wideRow: { flexGrow: 1, alignItems: 'stretch' },
   pairRow: { flexGrow: 2, alignItems: 'stretch' },
-  tile: { flex: 1, paddingHorizontal: CARD_PADDING, borderRadius: RADII.card },
+  tile: { flex: 1, paddingHorizontal: CARD_PADDING, borderRadius: RADII.card, overflow: 'hidden' },
   wideTile: { flexDirection: 'row-reverse', alignItems: 'center', minHeight: 72 },
   pairTile: { justifyContent: 'flex-end', paddingTop: 50, paddingBottom: 10 },
-  cornerArt: { position: 'absolute', top: 6, right: 6 },
+  bottomArt: { position: 'absolute', bottom: 0, right: 0 },
+  topArt: { position: 'absolute', top: 6, right: 6 },
   wideText: { flex: 1 },
 });

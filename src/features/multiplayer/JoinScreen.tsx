@@ -1,3 +1,4 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Wifi from 'lucide-react-native/icons/wifi';
 import { useState, type ReactNode } from 'react';
 
@@ -105,6 +106,13 @@ export function JoinScreen(): ReactNode {
       )}
       {isWifi && !problem && <JoinCodeHint />}
       {!isWifi && !scan.problem && <NearbyHostList scan={scan} onJoin={joinHost} />}
+      {scan.problem && (
+        <EmptyState
+          icon={Bluetooth}
+          title="Nearby games show up here"
+          message="Bluetooth finds a host in the same room, with no Wi-Fi and no code."
+        />
+      )}
     </Screen>
   );
 }

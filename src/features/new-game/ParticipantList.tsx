@@ -30,12 +30,18 @@ export function ParticipantList({ participants, onChange }: ParticipantListProps
     <Column>
       {participants.map((participant, index) => (
         <Row key={participant.playerId} style={styles.row}>
-          <Text weight="semibold" color="textMuted">
+          <Text
+            weight="semibold"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.seatNumber}
+          >
             {index + 1}
           </Text>
           <Avatar name={participant.displayName} color={colors[index] ?? participant.color} />
           <Column fill>
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {participant.displayName}
             </Text>
           </Column>
@@ -59,4 +65,7 @@ export function ParticipantList({ participants, onChange }: ParticipantListProps
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: 2, marginRight: -SPACING.sm } });
+const styles = StyleSheet.create({
+  row: { paddingVertical: 2, marginRight: -SPACING.sm },
+  seatNumber: { minWidth: 14 },
+});

@@ -27,10 +27,10 @@ export function PlayerRow({ player, onOpen, onEdit }: PlayerRowProps): ReactNode
     >
       <Avatar name={name} color={color} size={44} />
       <Column fill>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {name}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.6}>
           {detail}
         </Text>
       </Column>

@@ -20,12 +20,12 @@ const PIECES = [
   { x: -0.62, y: 42, angle: 70, color: '#45D0A0' },
   { x: -0.42, y: 14, angle: 50, color: '#FF8FC7' },
   { x: -0.26, y: 38, angle: -30, color: '#5AB4FF' },
-  { x: -0.94, y: 58, angle: -40, color: '#FF8FC7' },
+  { x: -0.96, y: 44, angle: -40, color: '#FF8FC7' },
   { x: 0.28, y: 16, angle: -55, color: '#45D0A0' },
   { x: 0.46, y: 42, angle: 35, color: GOLD },
   { x: 0.66, y: 18, angle: -25, color: '#FF8FC7' },
   { x: 0.84, y: 36, angle: 80, color: '#5AB4FF' },
-  { x: 0.94, y: 64, angle: 10, color: GOLD },
+  { x: 0.98, y: 18, angle: 10, color: GOLD },
 ];
 
 interface ConfettiProps {

@@ -16,6 +16,14 @@ import { describeMargin } from './describeMargin';
 
 const HEADLINE_CHARACTER_WIDTH = 25;
 
+/** Chinese, Japanese and Korean characters are about twice as wide as Latin ones. */
+const FULL_WIDTH_PATTERN = /[\u2e80-\ud7af]/g;
+
+function estimateHeadlineWidth(headline: string): number {
+  const fullWidthCount = headline.match(FULL_WIDTH_PATTERN)?.length ?? 0;
+  return (headline.length + fullWidthCount) * HEADLINE_CHARACTER_WIDTH;
+}
+
 interface StandingsHeroProps {
   width: number;
   isCelebrating?: boolean;
@@ -31,7 +39,7 @@ export function StandingsHero({ width, isCelebrating = false }: StandingsHeroPro
   const summary = isFinished
     ? (feature.describeWin?.(state) ?? describeMargin(rankedPlayers, getLastRound(state)))
     : describeLead(rankedPlayers);
-  const isHeadlineLong = headline.length * HEADLINE_CHARACTER_WIDTH > innerWidth;
+  const isHeadlineLong = estimateHeadlineWidth(headline) > innerWidth;
 
   return (
     <View style={styles.hero}>
@@ -47,7 +55,7 @@ export function StandingsHero({ width, isCelebrating = false }: StandingsHeroPro
         >
           {headline}
         </Text>
-        <Text color="white" align="center">
+        <Text color="white" align="center" maxFontSizeMultiplier={1.5}>
           {summary}
         </Text>
       </Column>
