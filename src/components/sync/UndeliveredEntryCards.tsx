@@ -81,7 +81,9 @@ function RejectedEntryCard({ entry }: { entry: RejectedEntry }): ReactNode {
 function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <Column fill accessible aria-label={`${label}: ${value}`}>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
       <Text variant={value.length > 9 ? 'body' : 'heading'} weight="bold">
         {value}
       </Text>

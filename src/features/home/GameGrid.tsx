@@ -69,7 +69,7 @@ function GameTile({ gameType, onSelect }: GameGridProps & { gameType: GameType }
         </View>
       )}
       <View style={isWide && styles.wideText}>
-        <Text variant={isLarge ? 'title' : 'heading'} color="white" maxFontSizeMultiplier={1.25}>
+        <Text variant={isLarge ? 'title' : 'heading'} color="white" maxFontSizeMultiplier={1.15}>
           {name}
         </Text>
         <Text variant={isLarge ? 'body' : 'caption'} color="white" maxFontSizeMultiplier={1.4}>
@@ -85,7 +85,12 @@ const styles = StyleSheet.create({
   wideRow: { flexGrow: 1, alignItems: 'stretch' },
   pairRow: { flexGrow: 2, alignItems: 'stretch' },
   tile: { flex: 1, paddingHorizontal: CARD_PADDING, borderRadius: RADII.card, overflow: 'hidden' },
-  wideTile: { flexDirection: 'row-reverse', alignItems: 'center', minHeight: 72 },
+  wideTile: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    minHeight: 72,
+    paddingVertical: SPACING.xs,
+  },
   pairTile: { justifyContent: 'flex-end', paddingTop: 50, paddingBottom: 10 },
   bottomArt: { position: 'absolute', bottom: 0, right: 0 },
   topArt: { position: 'absolute', top: 6, right: 6 },

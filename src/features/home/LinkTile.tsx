@@ -24,7 +24,7 @@ export function LinkTile({ label, detail, icon, onPress }: LinkTileProps): React
         <Text weight="semibold" maxFontSizeMultiplier={1.5}>
           {label}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
           {detail}
         </Text>
       </Column>

@@ -42,12 +42,17 @@ export function ResumeCard({ listing, otherGameCount }: ResumeCardProps): ReactN
       >
         <Column fill>
           <SectionLabel>{`Resume · ${progress}`}</SectionLabel>
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.25}>
             {listing.title}
           </Text>
           <Row style={styles.summary}>
             {game.ok && <AvatarStack players={game.value.state.players} />}
-            <Text variant="caption" color="textMuted" style={styles.lead}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              style={styles.lead}
+              maxFontSizeMultiplier={1.5}
+            >
               {lead}
             </Text>
           </Row>
@@ -62,7 +67,7 @@ export function ResumeCard({ listing, otherGameCount }: ResumeCardProps): ReactN
           onPress={() => navigation.navigate('History', { category: 'unfinished' })}
           style={styles.otherGames}
         >
-          <Text variant="caption" weight="semibold" color="accent">
+          <Text variant="caption" weight="semibold" color="accent" maxFontSizeMultiplier={1.4}>
             {otherGamesLabel}
           </Text>
           <Icon icon={ChevronRight} color="accent" size={18} />

@@ -8,6 +8,7 @@ import { Card, Column, Row } from '../../ui/layout';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { GuestAvatar } from './GuestAvatar';
+import { PeerRow } from './PeerRow';
 
 interface GuestListProps {
   session: HostedSession;
@@ -26,27 +27,29 @@ export function GuestList({ session, onRemove }: GuestListProps): ReactNode {
           </Text>
         )}
         {guests.map((guest) => (
-          <Row key={guest.id} gap="md">
-            <GuestAvatar name={guest.name} gameId={gameId} />
-            <Column fill accessible>
-              <Text weight="semibold" numberOfLines={1}>
-                {guest.name}
+          <PeerRow
+            key={guest.id}
+            avatar={<GuestAvatar name={guest.name} gameId={gameId} />}
+            action={
+              <Button
+                label="Remove"
+                accessibleLabel={`Remove ${guest.name}`}
+                variant="secondary"
+                size="small"
+                onPress={() => onRemove(guest)}
+              />
+            }
+          >
+            <Text weight="semibold" numberOfLines={1}>
+              {guest.name}
+            </Text>
+            <Row gap="xs">
+              <StatusDot isLive={guest.isConnected} />
+              <Text variant="caption" color="textMuted">
+                {guest.isConnected ? 'Connected' : 'Disconnected'}
               </Text>
-              <Row gap="xs">
-                <StatusDot isLive={guest.isConnected} />
-                <Text variant="caption" color="textMuted">
-                  {guest.isConnected ? 'Connected' : 'Disconnected'}
-                </Text>
-              </Row>
-            </Column>
-            <Button
-              label="Remove"
-              accessibleLabel={`Remove ${guest.name}`}
-              variant="secondary"
-              size="small"
-              onPress={() => onRemove(guest)}
-            />
-          </Row>
+            </Row>
+          </PeerRow>
         ))}
       </Card>
     </Column>

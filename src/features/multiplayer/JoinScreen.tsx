@@ -31,6 +31,7 @@ export function JoinScreen(): ReactNode {
   const [joinCode, setJoinCode] = useState('');
   const [isCodeIncomplete, setIsCodeIncomplete] = useState(false);
   const scan = useNearbyHosts(transport === 'bluetooth');
+  const isShort = useIsShortScreen();
   const header = <Header title="Join a game" subtitle="Live scores · no internet needed" />;
 
   if (join.state !== 'idle' && join.state !== 'failed') {
@@ -106,7 +107,7 @@ export function JoinScreen(): ReactNode {
       )}
       {isWifi && !problem && <JoinCodeHint />}
       {!isWifi && !scan.problem && <NearbyHostList scan={scan} onJoin={joinHost} />}
-      {scan.problem && (
+      {scan.problem && !isShort && (
         <EmptyState
           icon={Bluetooth}
           title="Nearby games show up here"

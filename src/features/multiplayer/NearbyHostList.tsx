@@ -12,6 +12,7 @@ import { Card, Column, Row } from '../../ui/layout';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/ThemeProvider';
+import { PeerRow } from './PeerRow';
 import type { NearbyHostScan } from './useNearbyHosts';
 
 interface NearbyHostListProps {
@@ -44,21 +45,23 @@ export function NearbyHostList({ scan, onJoin }: NearbyHostListProps): ReactNode
       </Row>
       <Card>
         {hosts.map(({ address, label }, index) => (
-          <Row key={address.hostId} gap="md">
-            <Avatar name={label} color={hostColors[index] ?? firstColor} />
-            <Column fill>
-              <Text weight="semibold">{label}</Text>
-              <Text variant="caption" color="textMuted">
-                Hosting now
-              </Text>
-            </Column>
-            <Button
-              label="Ask to join"
-              accessibleLabel={`Ask to join ${label}`}
-              size="small"
-              onPress={() => onJoin(address)}
-            />
-          </Row>
+          <PeerRow
+            key={address.hostId}
+            avatar={<Avatar name={label} color={hostColors[index] ?? firstColor} />}
+            action={
+              <Button
+                label="Ask to join"
+                accessibleLabel={`Ask to join ${label}`}
+                size="small"
+                onPress={() => onJoin(address)}
+              />
+            }
+          >
+            <Text weight="semibold">{label}</Text>
+            <Text variant="caption" color="textMuted">
+              Hosting now
+            </Text>
+          </PeerRow>
         ))}
       </Card>
     </Column>

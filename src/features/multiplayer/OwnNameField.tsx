@@ -15,7 +15,7 @@ export function OwnNameField({ input, onSubmit }: OwnNameFieldProps): ReactNode 
       key={input.failedSubmitCount}
       autoFocus={input.error !== null}
       label="Your name"
-      placeholder="So the others know it’s you"
+      placeholder="Who are you?"
       value={input.name}
       error={input.error}
       autoCapitalize="words"

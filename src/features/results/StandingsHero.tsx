@@ -51,6 +51,7 @@ export function StandingsHero({ width, isCelebrating = false }: StandingsHeroPro
           color="white"
           align="center"
           role="heading"
+          maxFontSizeMultiplier={1}
           style={styles.headlineText}
         >
           {headline}

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { GameLabel } from '../../db/backupRepository';
 import { formatDate, formatNumber } from '../../ui/format';
@@ -35,9 +35,13 @@ export function Notice({ message, items = [], hint }: NoticeProps): ReactNode {
         </Text>
         {hint !== undefined && <Text variant="caption">{hint}</Text>}
         {items.slice(0, MAX_ITEM_COUNT).map((item, index) => (
-          <Text key={index}>{item}</Text>
+          <Text key={index} variant="caption" weight="semibold" style={styles.item}>
+            {item}
+          </Text>
         ))}
-        {hiddenCount > 0 && <Text>{`and ${formatNumber(hiddenCount)} more`}</Text>}
+        {hiddenCount > 0 && (
+          <Text variant="caption">{`and ${formatNumber(hiddenCount)} more`}</Text>
+        )}
       </Column>
     </View>
   );
@@ -50,5 +54,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: CARD_PADDING,
     borderRadius: RADII.control,
     backgroundColor: colors.warningSurface,
+  },
+  item: {
+    paddingTop: SPACING.sm,
+    marginTop: SPACING.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.textMuted,
   },
 }));

@@ -39,8 +39,10 @@ export function ShareImage({ content, width, ref }: ShareImageProps): ReactNode 
         <Row gap="md">
           <GameBadge gameType={type} size={44} />
           <Column fill>
-            <Text variant="heading">{title}</Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="heading" maxFontSizeMultiplier={1}>
+              {title}
+            </Text>
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1}>
               {`${formatDate(startedAt)} · Scorekeeper`}
             </Text>
           </Column>

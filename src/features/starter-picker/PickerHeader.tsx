@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MAX_PLAYER_COUNT } from '../../scoring/gameSetup';
 import { Button } from '../../ui/Button';
@@ -32,6 +32,9 @@ interface PickerHeaderProps {
 /** Has the same height in every phase, so that the rings below it do not move. */
 export function PickerHeader({ state, onChangeMode }: PickerHeaderProps): ReactNode {
   const isFingersMode = state.mode === 'fingers';
+  const modeIcon = isFingersMode ? MapPin : Pointer;
+  // With large text, the icon would truncate the title.
+  const hasLargeText = useWindowDimensions().fontScale > 1;
 
   if (state.phase === 'finished') {
     // Player colors are light in both schemes.
@@ -50,7 +53,7 @@ export function PickerHeader({ state, onChangeMode }: PickerHeaderProps): ReactN
         <Button
           label={isFingersMode ? 'Markers' : 'Fingers'}
           accessibleLabel={isFingersMode ? 'Switch to markers' : 'Switch to fingers'}
-          icon={isFingersMode ? MapPin : Pointer}
+          icon={hasLargeText ? undefined : modeIcon}
           variant="secondary"
           size="small"
           onPress={() => onChangeMode(isFingersMode ? 'markers' : 'fingers')}
