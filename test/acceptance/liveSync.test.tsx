@@ -45,6 +45,6 @@ it('acceptance 11: a guest joins by code, and its entry appears on the host with
   await tapButtons(guest, 'Ask to join');
   await tapButtons(host, 'Let in Mia');
 
-  await tapButtons(guest, 'Add round', '4', '2', 'Next: Mia');
-  expect(await host.findByLabelText('Ravi’s total, 42', {}, { timeout: 2000 })).toBeVisible();
+  await tapButtons(guest, 'Add round', '4', '2', 'Done');
+  expect(await host.findByLabelText('Mia’s total, 42', {}, { timeout: 2000 })).toBeVisible();
 });

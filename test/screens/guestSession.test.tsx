@@ -11,6 +11,7 @@ async function renderQueuedEntry() {
   const { connectivity } = fixture.services;
   await turnWifiOff(connectivity);
   tap('Add round');
+  tap(/^Ravi/, 'tab');
   pressKeys(14);
   tap('Next: Mia');
   tap('Close');
