@@ -4,7 +4,7 @@ import Svg, { Circle, Ellipse, G, Path, Rect, Text as SvgText } from 'react-nati
 
 import type { GameType } from '../../scoring/types';
 import { FONT_FAMILIES } from '../../ui/fonts';
-import { getTheme, GOLD, INK, WHITE } from '../../ui/theme';
+import { getSolidAccent, GOLD, INK, WHITE } from '../../ui/theme';
 import { GAME_CATALOG } from '../gameCatalog';
 import { getPipCenters } from './DieFace';
 
@@ -31,7 +31,7 @@ function Die({
   );
 }
 
-function PlayingCard({ transform, color, label }: PieceProps & { label: string }): ReactNode {
+function CardDrawing({ transform, color, label }: PieceProps & { label: string }): ReactNode {
   return (
     <G transform={transform}>
       <Rect x={-23} y={-29} width={43} height={62} rx={10} fill={INK} opacity={0.18} />
@@ -92,14 +92,14 @@ const DRAWINGS: Record<GameType, ReactNode> = {
   ),
   phase10: (
     <>
-      <PlayingCard transform="translate(36 38) rotate(-13)" label="9" color="#CC2F3C" />
-      <PlayingCard transform="translate(72 41) rotate(9)" label="10" color="#1463D6" />
+      <CardDrawing transform="translate(36 38) rotate(-13)" label="9" color="#CC2F3C" />
+      <CardDrawing transform="translate(72 41) rotate(9)" label="10" color="#1463D6" />
     </>
   ),
   uno: (
     <>
-      <PlayingCard transform="translate(34 38) rotate(-13)" label="+2" color="#0E7A4B" />
-      <PlayingCard transform="translate(72 41) rotate(10)" label="7" color="#BE2470" />
+      <CardDrawing transform="translate(34 38) rotate(-13)" label="+2" color="#0E7A4B" />
+      <CardDrawing transform="translate(72 41) rotate(10)" label="7" color="#BE2470" />
     </>
   ),
   qwixx: (
@@ -136,7 +136,7 @@ export function GolfCornerArt({ width }: { width: number }): ReactNode {
 
 /** A game's art on a rounded square of its accent. */
 export function GameBadge({ gameType, size }: { gameType: GameType; size: number }): ReactNode {
-  const { accentSolid } = getTheme('light', GAME_CATALOG[gameType].accent).colors;
+  const accentSolid = getSolidAccent(GAME_CATALOG[gameType].accent);
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-12 -24 128 128">

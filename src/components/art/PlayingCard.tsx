@@ -23,7 +23,7 @@ interface PlayingCardProps {
   width: number;
 }
 
-/** Decorative: the card that it stands for is always named beside it or in a label. */
+/** Decorative: the card that it represents is always named beside it or in a label. */
 export const PlayingCard = memo(function PlayingCard({
   face,
   color = 'blue',

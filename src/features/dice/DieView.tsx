@@ -66,7 +66,7 @@ export function DieView({ die, index, phase, size, onToggleHold }: DieViewProps)
         <Shadow size={size} />
       </Animated.View>
       {die.isHeld && <FadeInView initialScale={0.8} style={[styles.layer, styles.heldRing]} />}
-      {/* With Reduce Motion, the key replays the fade in place of the tumble. */}
+      {/* With Reduce Motion, the key replays the fade instead of the tumble. */}
       <FadeInView
         key={isReduceMotionEnabled ? die.rollCount : 0}
         initialScale={0.7}

@@ -25,9 +25,9 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    const restart = (): void => this.setState({ hasError: false });
+    const clearError = (): void => this.setState({ hasError: false });
     return (
-      <Screen footer={<Button label="Back to Home" flex={1} onPress={restart} />}>
+      <Screen footer={<Button label="Back to Home" flex={1} onPress={clearError} />}>
         <EmptyState
           icon={TriangleAlert}
           title="Something went wrong"

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 
 import { GameBadge } from '../../components/art/GameArt';
 import { AvatarStack } from '../../components/players/AvatarStack';
-import { getLeaders } from '../../components/standings/rankedPlayers';
+import { formatNames, getLeaders } from '../../components/standings/rankedPlayers';
 import { selectGamePlayers } from '../../db/gameRepository';
 import type { GameListing } from '../../db/historyRepository';
 import type { GamePlayer } from '../../scoring/types';
 import { useStores } from '../../store/StoresContext';
 import { useQuery } from '../../store/useQuery';
-import { formatList, formatNumber } from '../../ui/format';
+import { formatNumber } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/layout';
 import { ListCard } from '../../ui/ListCard';
@@ -19,17 +19,12 @@ import { RADII, SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 import { describeActiveGame } from '../game/describeActiveGame';
 
-const MAX_NAMED_WINNER_COUNT = 2;
-
 /** Reads the stored ranks, so that a finished game's score rows are never loaded for a list. */
 function describeResult(players: GamePlayer[]): string {
   const winners = getLeaders(players);
   const finalScore = winners[0]?.finalScore ?? null;
   if (finalScore === null) return 'No winner';
-  const names =
-    winners.length > MAX_NAMED_WINNER_COUNT
-      ? `${winners.length} players`
-      : formatList(winners.map(({ displayName }) => displayName));
+  const names = formatNames(winners.map(({ displayName }) => displayName));
   const verb = players.length === 1 ? 'finished' : winners.length === 1 ? 'won' : 'tied';
   return `${names} ${verb} with ${formatNumber(finalScore)}`;
 }

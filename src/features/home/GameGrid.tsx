@@ -6,7 +6,7 @@ import { GAME_CATALOG } from '../../components/gameCatalog';
 import type { GameType } from '../../scoring/types';
 import { CARD_PADDING, Row, useContentWidth } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { getTheme, RADII, SPACING } from '../../ui/theme';
+import { getSolidAccent, RADII, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 const TILE_ROWS: GameType[][] = [
@@ -44,7 +44,7 @@ export function GameGrid({ onSelect }: GameGridProps): ReactNode {
 
 function GameTile({ gameType, onSelect }: GameGridProps & { gameType: GameType }): ReactNode {
   const { name, tagline, accent } = GAME_CATALOG[gameType];
-  const backgroundColor = getTheme('light', accent).colors.accentSolid;
+  const backgroundColor = getSolidAccent(accent);
   const { width, height, fontScale } = useWindowDimensions();
   const isLarge = width >= MIN_LARGE_LAYOUT_SIZE.width && height >= MIN_LARGE_LAYOUT_SIZE.height;
   const contentWidth = useContentWidth();

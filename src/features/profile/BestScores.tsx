@@ -11,7 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { Row, useContentWidth } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
-import { getTheme, RADII, SPACING } from '../../ui/theme';
+import { getSolidAccent, RADII, SPACING } from '../../ui/theme';
 import { createThemedStyles } from '../../ui/ThemeProvider';
 import { Touchable } from '../../ui/Touchable';
 import { getCategoryName } from './formatStatistics';
@@ -66,7 +66,7 @@ function BestScoreTile({ category, best, width }: TileProps & { best: BestScore 
   const styles = useStyles();
   const navigation = useNavigation();
   const { gameId, score, holeCount } = best;
-  const backgroundColor = getTheme('light', GAME_CATALOG[category.type].accent).colors.accentSolid;
+  const backgroundColor = getSolidAccent(GAME_CATALOG[category.type].accent);
   const name = getCategoryName(category) + (holeCount === null ? '' : `, ${holeCount} holes`);
   return (
     <Touchable

@@ -11,7 +11,7 @@ import { getRingCenter } from './geometry';
 import type { Candidate } from './pickerState';
 import { getCandidatePosition, type Fingers } from './useTouchTracking';
 
-const FLOOD_DURATION_MS = 650;
+const REVEAL_DURATION_MS = 650;
 /** By this time the color has reached the text that is drawn on it. */
 export const REVEAL_DELAY_MS = 300;
 const CAPTION_HEIGHT = 120;
@@ -24,7 +24,7 @@ interface WinnerRevealProps {
   fingers: SharedValue<Fingers>;
 }
 
-/** Floods the screen with the winner's color, starting from their ring. */
+/** Fills the screen with the winner's color, starting from their ring. */
 export function WinnerReveal({ winner, ringSize, surface, fingers }: WinnerRevealProps): ReactNode {
   const isReduceMotionEnabled = useIsReduceMotionEnabled();
   const { width, height } = useWindowDimensions();
@@ -54,7 +54,7 @@ export function WinnerReveal({ winner, ringSize, surface, fingers }: WinnerRevea
             animate={{ scale: 1 }}
             transition={{
               type: 'timing',
-              duration: FLOOD_DURATION_MS,
+              duration: REVEAL_DURATION_MS,
               easing: Easing.inOut(Easing.quad),
             }}
             style={{ width: 2 * radius, height: 2 * radius, borderRadius: radius, backgroundColor }}
