@@ -10,7 +10,7 @@ import type { ExportKind } from './TransferController';
 
 const ADVICE: Record<ExportKind, string> = {
   backup: 'Keep it somewhere other than this phone, such as your cloud drive or your email.',
-  spreadsheet: 'It opens in any spreadsheet app. To move your games to a new phone, back up.',
+  csv: 'It opens in any spreadsheet app. To move your games to a new phone, back up.',
 };
 
 function SkippedItems({ noun, items }: { noun: string; items: string[] }): ReactNode {

@@ -70,7 +70,7 @@ export function SettingsScreen(): ReactNode {
           icon={FileSpreadsheet}
           trailing={chevron}
           isDisabled={gameCount === 0}
-          onPress={() => void transfer.exportHistory('spreadsheet')}
+          onPress={() => void transfer.exportHistory('csv')}
         />
       </Card>
       <PreferencesCard />

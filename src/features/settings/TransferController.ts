@@ -9,7 +9,7 @@ import { createFailure, type Failure, type Result } from '../../scoring/result';
 import { Listeners } from '../../store/Listeners';
 import type { Stores } from '../../store/openStores';
 
-export type ExportKind = 'backup' | 'spreadsheet';
+export type ExportKind = 'backup' | 'csv';
 
 export type TransferState =
   | { status: 'idle' }

@@ -20,7 +20,7 @@ import { TransferProgress } from './TransferProgress';
 
 const TITLES = {
   backup: { running: 'Backing up', exported: 'Backup ready', exportFailed: 'Couldn’t back up' },
-  spreadsheet: {
+  csv: {
     running: 'Exporting',
     exported: 'Spreadsheet ready',
     exportFailed: 'Couldn’t export',
